@@ -1,0 +1,6 @@
+id: bay-leaf
+name: { en: "bay leaf", ja: "ローリエ" }
+aliases: ["月桂樹", "ローレル"]
+category: seasonings
+plural: "bay leaves"
+counter: "枚"

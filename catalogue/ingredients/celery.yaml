@@ -1,0 +1,3 @@
+id: celery
+name: { en: "celery", ja: "セロリ" }
+category: produce

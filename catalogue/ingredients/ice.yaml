@@ -1,0 +1,5 @@
+id: ice
+name: { en: "ice", ja: "氷" }
+aliases: ["こおり"]
+category: other
+bought: false

@@ -1,0 +1,3 @@
+id: nutmeg
+name: { en: "nutmeg", ja: "ナツメグ" }
+category: seasonings

@@ -1,0 +1,4 @@
+id: parsley
+name: { en: "flat-leaf parsley", ja: "イタリアンパセリ" }
+aliases: ["Italian parsley"]
+category: produce

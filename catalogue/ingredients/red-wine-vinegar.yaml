@@ -1,0 +1,4 @@
+id: red-wine-vinegar
+name: { en: "red wine vinegar", ja: "赤ワインビネガー" }
+aliases: ["酢", "す"]
+category: seasonings

@@ -1,0 +1,9 @@
+id: salted-capers
+name: { en: "salted capers", ja: "塩漬けケッパー" }
+aliases: ["ケイパー", "ケーパー"]
+category: seasonings
+tier: import_shop
+where:
+  en: "Small jars or bags in import food shops and online."
+  ja: "輸入食品店や通販に小瓶や袋入りがあります。"
+asOf: "2027-01"

@@ -1,0 +1,4 @@
+id: tomato
+name: { en: "ripe tomato", ja: "完熟トマト" }
+aliases: ["とまと", "tomatoes"]
+category: produce
