@@ -1,0 +1,2 @@
+export type { Problem, Solution, SolveOptions } from './problem.ts';
+export { DEFAULT_BUDGET, solve } from './solve.ts';
