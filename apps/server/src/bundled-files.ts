@@ -1,0 +1,12 @@
+import { join } from 'node:path';
+
+// This file and the shipped bundle both sit three folders below the package's root
+// (apps/server/src and apps/server/dist), so one set of paths serves a checkout and an install.
+const root = join(import.meta.dirname, '../../..');
+
+/** Where the files that ship with the server are. */
+export const bundledFiles = {
+  migrations: join(root, 'apps/server/migrations'),
+  catalogue: join(root, 'catalogue'),
+  webBuild: join(root, 'apps/mobile/dist'),
+} as const;

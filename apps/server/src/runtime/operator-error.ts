@@ -1,0 +1,7 @@
+/** A failure that whoever ran the command can mend. The command prints its message without a stack. */
+export class OperatorError extends Error {}
+
+/** The `code` that Node and the database drivers put on their errors. */
+export function errorCode(error: unknown): string | undefined {
+  return error instanceof Error && 'code' in error && typeof error.code === 'string' ? error.code : undefined;
+}

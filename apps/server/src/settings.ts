@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import { serverSettings } from './runtime/settings.ts';
+
+/** One group for each feature. Every group's schema is given the whole environment. */
+export const settingsSchema = z.object({
+  server: serverSettings,
+});
+
+export type Settings = z.output<typeof settingsSchema>;

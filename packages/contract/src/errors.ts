@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** Every refusal the API can give. The app translates each code, so a new one needs a translation too. */
+export const errorCodeSchema = z.enum([
+  // Any route
+  'invalid_request',
+  'unauthorized',
+  'not_found',
+  'conflict',
+  'payload_too_large',
+  'rate_limited',
+  'unavailable',
+  'internal',
+  // Accounts
+  // Lists
+  // Coaching
+  // Billing
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+/** The body of every answer outside 2xx. The message is English, for developers and operators. */
+export const errorSchema = z.object({ code: errorCodeSchema, message: z.string() }).meta({ id: 'Error' });
+export type ErrorBody = z.infer<typeof errorSchema>;
