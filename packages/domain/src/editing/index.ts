@@ -1,0 +1,4 @@
+export * from './build-recipe.ts';
+export { buildIngredient } from './build-rows.ts';
+export * from './records.ts';
+export * from './report.ts';

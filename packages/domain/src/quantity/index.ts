@@ -1,0 +1,4 @@
+export * from './amount.ts';
+export * from './duration.ts';
+export * from './parse.ts';
+export * from './scale.ts';
