@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Config } from '@tavola/contract/config';
 import { cors } from 'hono/cors';
 import { createSessions } from './accounts/sessions.ts';
+import { loadCatalogue } from './catalogue/live-catalogue.ts';
 import type { ServerContext } from './context.ts';
 import { features as allFeatures, type Features } from './features.ts';
 import { ApiError, handleErrors } from './http/errors.ts';
@@ -35,7 +36,7 @@ export async function createApp(options: AppOptions, features: Features = allFea
   const { SESSION_SECRET, CORS_ORIGINS, WEB_DIR } = options.settings.server;
   const background = createBackground(log);
   const sessions = await createSessions(db, clock, SESSION_SECRET);
-  const context: ServerContext = { ...options, background, sessions };
+  const context: ServerContext = { ...options, background, sessions, catalogue: await loadCatalogue(db) };
 
   const router = createRouter();
   router.onError(handleErrors(log));

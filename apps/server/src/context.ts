@@ -1,5 +1,6 @@
 import type { Config } from '@tavola/contract/config';
 import type { Sessions } from './accounts/sessions.ts';
+import type { Catalogue } from './catalogue/live-catalogue.ts';
 import type { Database } from './database/database.ts';
 import type { Router } from './http/router.ts';
 import type { Background } from './runtime/background.ts';
@@ -17,6 +18,7 @@ export interface ServerContext {
   log: Logger;
   background: Background;
   sessions: Sessions;
+  catalogue: Catalogue;
 }
 
 export interface Feature {

@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { catalogueSettings } from './catalogue/settings.ts';
 import { serverSettings } from './runtime/settings.ts';
 
 /** One group for each feature. Every group's schema is given the whole environment. */
 export const settingsSchema = z.object({
   server: serverSettings,
+  catalogue: catalogueSettings,
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { inspect } from 'node:util';
 import { Command } from 'commander';
 import { OperatorError } from '../runtime/operator-error.ts';
 
@@ -15,11 +16,20 @@ program
   .description('run the production server on the PostgreSQL database at DATABASE_URL')
   .action(async () => (await import('./serve.ts')).serve());
 
+program
+  .command('import')
+  .description("load recipes into the database at DATABASE_URL, or else into the demo's")
+  .argument('[paths...]', 'JSON or YAML files, or folders of them (default: the bundled catalogue)')
+  .option('--check', 'only list the problems, without a database')
+  .action(async (paths: string[], options: { check?: boolean }) =>
+    (await import('./import.ts')).importCatalogue(paths, options),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {
   // A failed system call, such as a folder that cannot be written, explains itself too.
   const explained = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
-  console.error(explained ? error.message : error);
-  process.exit(1);
+  // Exiting at once would cut a long report short when it goes to a pipe.
+  process.stderr.write(`${explained ? error.message : inspect(error)}\n`, () => process.exit(1));
 }

@@ -1,9 +1,9 @@
 import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
+import { dataFault } from '../runtime/data-fault.ts';
 import { ApiError } from './errors.ts';
 
 const MAX_BODY_BYTES = 1024 * 1024;
-const MAX_JSON_DEPTH = 32;
 
 const invalid = (message: string): ApiError => new ApiError(400, 'invalid_request', message);
 
@@ -13,18 +13,6 @@ function refuseLargeBody(): never {
 
 const limitStreamedBody = bodyLimit({ maxSize: MAX_BODY_BYTES, onError: refuseLargeBody });
 
-/** PostgreSQL can store neither NUL nor half a surrogate pair, so no route should have to think of them. */
-function checkValue(value: unknown, depth: number): void {
-  if (typeof value === 'string') {
-    if (value.includes('\0') || !value.isWellFormed())
-      throw invalid('Text must be valid Unicode without NUL.');
-  } else if (typeof value === 'object' && value !== null) {
-    if (depth === MAX_JSON_DEPTH) throw invalid(`The body is nested deeper than ${MAX_JSON_DEPTH} levels.`);
-    for (const child of Array.isArray(value) ? value : Object.entries(value).flat())
-      checkValue(child, depth + 1);
-  }
-}
-
 async function checkBody(c: Context): Promise<void> {
   let body: unknown;
   try {
@@ -33,7 +21,8 @@ async function checkBody(c: Context): Promise<void> {
   } catch {
     throw invalid('The body is not valid JSON.');
   }
-  checkValue(body, 0);
+  const fault = dataFault(body);
+  if (fault) throw invalid(`The body is refused: ${fault}.`);
 }
 
 /** Refuses what no route accepts, before any schema sees it. */

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { users } from '../accounts/tables.ts';
 import { createApp, type App } from '../app.ts';
+import { applyBatch } from '../catalogue/import/apply-batch.ts';
+import { readBatch } from '../catalogue/import/read-batch.ts';
+import { formatReport, type ImportReport } from '../catalogue/import/report.ts';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
 import { features, type Features } from '../features.ts';
@@ -18,6 +21,8 @@ export interface TestAppOptions {
   mode?: ServerContext['mode'];
   env?: Environment;
   now?: string;
+  /** Files or folders to import first. They may use the bundled ingredients. */
+  catalogue?: string[];
   /** Replaces features by name, to build one around a stand-in. */
   features?: Partial<Features>;
 }
@@ -48,6 +53,8 @@ export interface TestApp extends App, AsyncDisposable {
   request(method: string, path: string, options?: RequestOptions): Promise<Reply>;
   /** A new user with a live session. */
   signIn(): Promise<{ userId: string; token: string }>;
+  /** Runs the real import, and has this instance take it in. */
+  importFiles(...paths: string[]): Promise<ImportReport>;
   close(): Promise<void>;
 }
 
@@ -104,5 +111,21 @@ export async function createTestApp(options: TestAppOptions = {}): Promise<TestA
     await closeDatabase?.();
   }
 
-  return { ...app, db, clock, logs, request, signIn, close, [Symbol.asyncDispose]: close };
+  async function importFiles(...paths: string[]): Promise<ImportReport> {
+    const report = await applyBatch(
+      db,
+      await readBatch(paths, settings.catalogue.CATALOGUE_DIR),
+      clock.now(),
+    );
+    await app.context.catalogue.refresh();
+    return report;
+  }
+
+  const imported = options.catalogue && (await importFiles(...options.catalogue));
+  if (imported?.problems.length) {
+    await close();
+    throw new Error(formatReport(imported));
+  }
+
+  return { ...app, db, clock, logs, request, signIn, importFiles, close, [Symbol.asyncDispose]: close };
 }
