@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { common } from '../../i18n/common.ts';
+import { useStrings } from '../../i18n/strings.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { Screen } from '../../ui/screen.tsx';
+
+export function CookRecipeScreen(_props: ScreenProps<'CookRecipe'>): ReactNode {
+  const t = useStrings(common);
+  return <Screen title={t('coaching')}>{null}</Screen>;
+}

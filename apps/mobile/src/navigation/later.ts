@@ -1,0 +1,8 @@
+import * as parts from './later-parts.ts';
+
+export type LaterParts = typeof parts;
+
+/** A phone has the whole app in one bundle. */
+export function useLaterParts(): LaterParts | null {
+  return parts;
+}

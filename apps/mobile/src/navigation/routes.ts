@@ -1,0 +1,49 @@
+import type { LinkingOptions, NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+export type TabParams = {
+  Discover: undefined;
+  Search: undefined;
+  Lists: undefined;
+  /** `recipeId` fills that dish's slot; `timelineId` fills the whole form from a past timeline. */
+  Coaching: { recipeId?: string; timelineId?: string } | undefined;
+  Account: undefined;
+};
+
+export type RootParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Recipe: { recipeId: string };
+  CookRecipe: { recipeId: string };
+  List: { listId: string };
+  Timeline: { timelineId: string };
+  CookTimeline: { timelineId: string };
+  Plans: undefined;
+};
+
+export interface ScreenProps<Name extends keyof (RootParams & TabParams)> {
+  route: RouteProp<RootParams & TabParams, Name>;
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams {}
+  }
+}
+
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: ['tavola://'],
+  config: {
+    // Puts the tabs under any screen opened by a link, so that there is always a way back.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: { Discover: '', Search: 'search', Lists: 'lists', Coaching: 'coaching', Account: 'account' },
+      },
+      Recipe: 'recipes/:recipeId',
+      CookRecipe: 'recipes/:recipeId/cook',
+      List: 'lists/:listId',
+      Timeline: 'timelines/:timelineId',
+      CookTimeline: 'timelines/:timelineId/cook',
+      Plans: 'plans',
+    },
+  },
+};

@@ -1,0 +1,37 @@
+import { memoryDisk as mockDisk, memoryRoomyDisk as mockRoomyDisk } from '../data/testing/memory-disk.ts';
+
+jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings', () => ({
+  installUIRuntimeBindings: () => {},
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => crypto.randomUUID(),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  getCalendars: () => [{ timeZone: 'Asia/Tokyo' }],
+}));
+jest.mock('../platform/disk', () => ({ disk: mockDisk(), roomyDisk: mockRoomyDisk() }));
+jest.mock('../platform/secrets', () => ({ secrets: mockDisk() }));
+
+// No test reaches a network: requests fail as they do offline until `serveApi` answers them.
+beforeEach(() => {
+  globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+});

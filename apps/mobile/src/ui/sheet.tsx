@@ -1,0 +1,143 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { common } from '../i18n/common.ts';
+import { useStrings } from '../i18n/strings.ts';
+import { IconButton } from './icon-button.tsx';
+import { useReducedMotion } from './reduced-motion.ts';
+import { Text } from './text.tsx';
+import { MAX_CONTENT_WIDTH, radius, space, themedStyles } from './theme.ts';
+
+interface SheetProps {
+  open: boolean;
+  title: string;
+  /** The cook wants out: by the close button, the scrim, Escape, Android's back button or a swipe down. */
+  onClose: () => void;
+  /** False while there is typed text to ask about: a swipe cannot be taken back. */
+  swipeToClose?: boolean;
+  /** Full height, for children that bring their own list. Otherwise the sheet fits its children and scrolls. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const isPhone = Platform.OS !== 'web';
+const FULL_HEIGHT = ['100%'];
+
+// The library's own background and handle announce themselves as English "Bottom Sheet" sliders.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+/** A bottom sheet inside a Modal, which traps the focus and hides the screen behind from screen readers. */
+export function Sheet({
+  open,
+  title,
+  onClose,
+  swipeToClose = true,
+  tall = false,
+  children,
+}: SheetProps): ReactNode {
+  const t = useStrings(common);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  const header = (
+    <View style={styles.header}>
+      <Text variant="heading" level={2} style={styles.fill}>
+        {title}
+      </Text>
+      <IconButton icon={X} label={t('close')} color="muted" onPress={onClose} style={styles.close} />
+    </View>
+  );
+  return (
+    <Modal
+      visible={open}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isPhone ? 'fade' : 'none'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.column, { paddingTop: insets.top + space.xl }]}
+        >
+          <View style={styles.stage}>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              animateOnMount={!reducedMotion}
+              animationConfigs={{ duration: 220 }}
+              snapPoints={tall ? FULL_HEIGHT : undefined}
+              enableDynamicSizing={!tall}
+              enablePanDownToClose={swipeToClose}
+              enableContentPanningGesture={isPhone && !tall}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+              onClose={onClose}
+            >
+              {tall ? (
+                <View style={[styles.content, styles.fill, { paddingBottom: insets.bottom }]}>
+                  {header}
+                  {children}
+                </View>
+              ) : (
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                  <View style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}>
+                    {header}
+                    {children}
+                  </View>
+                </BottomSheetScrollView>
+              )}
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  stage: { flex: 1, pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.paper,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', marginBottom: -space.sm },
+  close: { marginRight: -space.md },
+  content: { gap: space.lg, paddingHorizontal: space.gutter },
+}));

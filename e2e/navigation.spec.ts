@@ -1,0 +1,23 @@
+import { expectAccessible, readyForOffline, screenshot } from './support/app.ts';
+import { expect, test } from './support/test.ts';
+
+test('each tab has an address, and passes the accessibility checks', async ({ page }) => {
+  await page.goto('/');
+  for (const name of ['Search', 'Lists', 'Coaching', 'Account']) {
+    await page.getByRole('tab', { name }).click();
+    await expect(page).toHaveURL(`/${name.toLowerCase()}`);
+    await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+    await expectAccessible(page);
+    await screenshot(page, `tab-${name}`);
+  }
+});
+
+test('a deep link reloads offline and has a way back', async ({ page, context }) => {
+  await page.goto('/plans');
+  await readyForOffline(page);
+  await context.setOffline(true);
+  await page.reload();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('tab', { name: 'Discover' })).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('status').filter({ hasText: 'You’re offline' })).toBeVisible();
+});

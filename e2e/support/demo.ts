@@ -1,0 +1,33 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { runTavola, startTavola } from '../../apps/server/src/testing/tavola-process.ts';
+
+export interface Demo extends AsyncDisposable {
+  url: string;
+}
+
+interface DemoOptions {
+  /** Settings for the server. */
+  env?: Record<string, string>;
+  /** Recipe files or folders to import beside the bundled catalogue. */
+  imports?: string[];
+}
+
+/** A real `tavola demo` on a free port with an empty data folder, serving the web build in `WEB_DIR` if that is set. */
+export async function startDemo({ env, imports = [] }: DemoOptions = {}): Promise<Demo> {
+  const dataDir = await mkdtemp(join(tmpdir(), 'tavola-e2e-'));
+  const settings = { DATA_DIR: dataDir, WEB_DIR: process.env.WEB_DIR, ...env };
+  if (imports.length > 0) {
+    const { exitCode, output } = await runTavola(['import', ...imports], settings);
+    if (exitCode !== 0) throw new Error(`The recipes did not import:\n${output}`);
+  }
+  const server = await startTavola('demo', settings);
+  return {
+    url: server.url,
+    async [Symbol.asyncDispose]() {
+      await server.stop();
+      await rm(dataDir, { recursive: true });
+    },
+  };
+}
