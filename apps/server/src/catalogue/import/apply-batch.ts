@@ -2,7 +2,8 @@ import { desc, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.ts';
 import { catalogueImports, images, pantryRecords, recipes } from '../tables.ts';
 import type { Batch } from './batch.ts';
-import { planImport, type ImportPlan, type StoredCatalogue } from './plan-import.ts';
+import { planImport } from './plan-import.ts';
+import type { ImportPlan, StoredCatalogue } from './plan.ts';
 import type { ImportReport } from './report.ts';
 
 const ROWS_PER_INSERT = 200;
