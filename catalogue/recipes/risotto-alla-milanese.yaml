@@ -17,8 +17,8 @@ tradition:
   en: "Follows the version that the city of Milan recognised in 2007: marrow, butter, broth and saffron, and no wine. Many households do add a splash of white wine after toasting, as a variant. It is the customary partner of ossobuco."
   ja: "ミラノ市が2007年に認定した作り方に沿い、骨髄、バター、ブロード、サフランで作ります。ワインは入りません。米を炒めたあとに白ワインを少しふる家庭も多く、これは変化形です。オッソブーコに添える定番でもあります。"
 portion:
-  en: "75 g of rice each as a primo; about 50 g beside ossobuco. Cook no more than eight portions in one pan. For more, make it in rounds and serve each as it is ready."
-  ja: "プリモなら米は1人75g、オッソブーコに添えるなら50gほど。ひと鍋で作るのは8人分までです。それ以上は回を分け、できた順に出します。"
+  en: "75 g of rice each as a primo; about 50 g beside ossobuco. Milanese cooks stop at eight portions a pan. Beyond that it cooks less evenly, so use a very wide pan, or two if you have a burner to spare."
+  ja: "プリモなら米は1人75g、オッソブーコに添えるなら50gほど。ミラノでは、ひと鍋8人分までとされます。それ以上は火の通りにむらが出るので、特に口の広い鍋を使うか、コンロに余裕があれば鍋を2つに分けます。"
 storage:
   en: "The broth keeps two days chilled or a month frozen. Risotto cannot wait, but leftovers, chilled promptly, can be pressed into a cake and fried in butter next day as riso al salto."
   ja: "ブロードは冷蔵で2日、冷凍で1か月。リゾットは作りおきできませんが、残ったらすぐ冷蔵し、翌日平たくしてバターで焼くと「リーゾ・アル・サルト」になります。"
@@ -32,7 +32,8 @@ tools:
     sizes:
       - { upTo: 2, name: { en: "18 cm heavy saucepan", ja: "18cmの厚手鍋" } }
       - { upTo: 5, name: { en: "24 cm heavy shallow pan", ja: "24cmの厚手の浅鍋" } }
-      - { upTo: 20, name: { en: "28 cm heavy shallow pan", ja: "28cmの厚手の浅鍋" } }
+      - { upTo: 8, name: { en: "28 cm heavy shallow pan", ja: "28cmの厚手の浅鍋" } }
+      - { upTo: 20, name: { en: "36 cm wide shallow pan", ja: "36cmの浅型の両手鍋" } }
   - name: { en: "ladle, wooden spoon and sieve", ja: "玉じゃくし、木べら、ざる" }
 ingredients:
   - { ingredientId: beef-shin, quantity: 400, unit: g, weight: 9, group: { en: "Broth", ja: "ブロード" } }

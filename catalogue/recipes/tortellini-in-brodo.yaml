@@ -15,8 +15,8 @@ tradition:
   en: "The filling keeps the ratio lodged in 1974 by the Confraternita del Tortellino and the Accademia Italiana della Cucina: equal loin, prosciutto and mortadella, and half as much again of Parmigiano. That recipe seasons the loin for two days; we allow one or two. Wings stand in for capon."
   ja: "詰め物は、トルテッリーノ愛好会とイタリア料理アカデミーが1974年に登録した比率（ロース、生ハム、モルタデッラが同量、パルミジャーノはその1.5倍）に従っています。原典の下味は2日ですが、ここでは1〜2日としました。去勢鶏の代わりに手羽を使います。"
 portion:
-  en: "About 30 tortellini and 300 ml of broth each, as a primo. Allow half as many again for a meal."
-  ja: "プリモとして1人分は約30個とブロード300ml。これだけで食事にするなら1.5倍が目安です。"
+  en: "About 40 tortellini and 300 ml of broth each, as a primo. Allow half as many again for a meal."
+  ja: "プリモとして1人分は約40個とブロード300ml。これだけで食事にするなら1.5倍が目安です。"
 storage:
   en: "The broth keeps two days chilled. Shaped tortellini keep overnight in the fridge, or a month frozen; cook from frozen for a minute longer. Eat the boiled meats the next day with salt and oil."
   ja: "ブロードは冷蔵で2日。包んだものは冷蔵でひと晩、冷凍で1か月もち、凍ったまま1分長くゆでます。だしを取った肉は、翌日に塩とオイルでどうぞ。"
@@ -164,13 +164,13 @@ steps:
   - key: shape
     label: { en: "Shape the tortellini", ja: "トルテッリーニを包む" }
     text:
-      en: "Roll an egg-sized piece of dough to 0.6 mm and cut into 4 cm squares. Put a large pea of filling on each, fold into a triangle and seal. Wrap round your little finger and pinch the two points together. Repeat to make about {120 piece}, moving them to a cloth-lined tray in the fridge as you go."
-      ja: "卵大の生地を厚さ0.6mmにのばし、4cm角に切る。大豆ほどの詰め物をのせて三角に折り、縁を閉じる。小指に巻きつけ、両端を重ねて強くつまむ。これを繰り返して約{120 piece}個作り、ふきんを敷いたバットに並べて順に冷蔵する。"
+      en: "Roll an egg-sized piece of dough to 0.6 mm and cut into 4 cm squares. Put a chickpea of filling on each, fold into a triangle and seal. Wrap round your little finger and pinch the two points together. Repeat to make about {160 piece}, moving them to a cloth-lined tray in the fridge as you go."
+      ja: "卵大の生地を厚さ0.6mmにのばし、4cm角に切る。ひよこ豆ほどの詰め物をのせて三角に折り、縁を閉じる。小指に巻きつけ、両端を重ねて強くつまむ。これを繰り返して約{160 piece}個作り、ふきんを敷いたバットに並べて順に冷蔵する。"
     why:
       en: "Pasta this thin dries in minutes and then will not seal, so roll a little at a time and keep the squares covered."
       ja: "薄い生地は数分で乾き、閉じられなくなります。少しずつのばし、切った生地にはラップをかけておきます。"
     rescue: { en: "Touch dry edges with a barely wet finger.", ja: "縁が乾いたら、指先でほんの少し水をつけます。" }
-    durationMin: 70
+    durationMin: 80
     growth: { by: proportion }
     perishable: true
     after: [{ step: rest, maxWaitMin: 1200, keep: fridge }, { step: filling, maxWaitMin: 1200, keep: fridge }]
