@@ -5,6 +5,7 @@
 // - Literals come in pairs, `literal` and `literal ^ 1`; every valid schedule meets exactly one of the two.
 //   `literal >> 1` numbers the pair and is called its variable.
 // - Each literal is listed at the matrix cell that can refute it, the one from its `to` back to its `from`.
+import type { Hold } from './model.ts';
 
 /** The literal that every schedule meets, and its opposite. Neither has an edge. */
 export const ALWAYS = 0;
@@ -28,15 +29,36 @@ export class Literals {
     return this.from.length;
   }
 
-  /** The literal for this edge, if there is one. */
-  find(from: number, to: number, weight: number): number | undefined {
-    let literal = this.firstAtCell[to * this.size + from]!;
-    while (literal !== ALWAYS && this.weight[literal] !== weight) literal = this.nextAtCell[literal]!;
-    return literal === ALWAYS ? undefined : literal;
+  /** The literal for an edge. If it is new, its opposite says only that the edge is broken. */
+  edgeOrNot(from: number, to: number, weight: number): number {
+    let literal = this.find(from, to, weight);
+    if (literal === ALWAYS) {
+      literal = this.add(from, to, weight);
+      this.add(to, from, 1 - weight);
+    }
+    return literal;
   }
 
-  /** Adds a literal. The caller adds its opposite next. */
-  add(from: number, to: number, weight: number): number {
+  /** The literal for `first` ending before `second` begins, whose opposite is the other order. */
+  eitherOrder(first: Hold, second: Hold): number {
+    const forward = first.endOffset - second.beginOffset;
+    const backward = second.endOffset - first.beginOffset;
+    let literal = this.find(first.endNode, second.beginNode, forward);
+    if (literal === ALWAYS || this.find(second.endNode, first.beginNode, backward) !== (literal ^ 1)) {
+      literal = this.add(first.endNode, second.beginNode, forward);
+      this.add(second.endNode, first.beginNode, backward);
+    }
+    return literal;
+  }
+
+  /** The newest literal for this edge, or ALWAYS if there is none. */
+  private find(from: number, to: number, weight: number): number {
+    let literal = this.firstAtCell[to * this.size + from]!;
+    while (literal !== ALWAYS && this.weight[literal] !== weight) literal = this.nextAtCell[literal]!;
+    return literal;
+  }
+
+  private add(from: number, to: number, weight: number): number {
     const literal = this.from.push(from) - 1;
     const cell = to * this.size + from;
     this.to.push(to);

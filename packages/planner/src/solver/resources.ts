@@ -7,7 +7,7 @@
 import { ALWAYS, NEVER, type Literals } from './literals.ts';
 import type { Meter } from './meter.ts';
 import type { Hold, Model } from './model.ts';
-import { NO_PATH, type Network } from './network.ts';
+import type { Network } from './network.ts';
 
 export interface Resource {
   readonly capacity: number;
@@ -16,11 +16,7 @@ export interface Resource {
   readonly before: Int32Array;
 }
 
-/** The least that the hold can last; far below zero when nothing bounds it. */
-export function shortestSpan(hold: Hold, network: Network): number {
-  const gap = network.between(hold.beginNode, hold.endNode);
-  return gap === NO_PATH ? NO_PATH : gap + hold.endOffset - hold.beginOffset;
-}
+const UNSET = -1;
 
 /** The resources that could be overbooked, with their literals. */
 export function buildResources(model: Model, network: Network, literals: Literals, meter: Meter): Resource[] {
@@ -40,8 +36,6 @@ export function buildResources(model: Model, network: Network, literals: Literal
   return resources;
 }
 
-const UNSET = -1;
-
 function addExclusivePairs(
   { capacity, holds, before }: Resource,
   network: Network,
@@ -49,51 +43,36 @@ function addExclusivePairs(
 ): void {
   const { size, distance } = network;
   const count = holds.length;
-  const lasting = holds.map((hold) => shortestSpan(hold, network) > 0);
+  const neverEmpty = holds.map(
+    (hold) => network.between(hold.beginNode, hold.endNode) > hold.beginOffset - hold.endOffset,
+  );
   for (let a = 0; a < count; a++) {
-    if (!lasting[a]) continue;
-    const { amount, beginNode, beginOffset, endNode, endOffset } = holds[a]!;
+    if (!neverEmpty[a]) continue;
+    const hold = holds[a]!;
+    const { amount, beginNode, beginOffset, endNode, endOffset } = hold;
+    before[a * count + a] = NEVER;
     for (let b = 0; b < a; b++) {
       const other = holds[b]!;
-      if (amount + other.amount <= capacity || !lasting[b]) continue;
-      const forward = endOffset - other.beginOffset;
-      const backward = other.endOffset - beginOffset;
+      if (amount + other.amount <= capacity || !neverEmpty[b]) continue;
       let literal;
-      if (distance[endNode * size + other.beginNode]! >= forward) literal = ALWAYS;
-      else if (distance[other.endNode * size + beginNode]! >= backward) literal = NEVER;
-      else {
-        literal = literals.find(endNode, other.beginNode, forward);
-        if (literal === undefined || !isEdge(literals, literal ^ 1, other.endNode, beginNode, backward)) {
-          literal = literals.add(endNode, other.beginNode, forward);
-          literals.add(other.endNode, beginNode, backward);
-        }
-      }
+      if (distance[endNode * size + other.beginNode]! >= endOffset - other.beginOffset) literal = ALWAYS;
+      else if (distance[other.endNode * size + beginNode]! >= other.endOffset - beginOffset) literal = NEVER;
+      else literal = literals.eitherOrder(hold, other);
       before[a * count + b] = literal;
       before[b * count + a] = literal ^ 1;
     }
   }
 }
 
-function isEdge(literals: Literals, literal: number, from: number, to: number, weight: number): boolean {
-  return (
-    literals.from[literal] === from && literals.to[literal] === to && literals.weight[literal] === weight
-  );
-}
-
 function addOtherOrders({ holds, before }: Resource, network: Network, literals: Literals): void {
   const { size, distance } = network;
+  const count = holds.length;
   for (let pair = before.indexOf(UNSET); pair >= 0; pair = before.indexOf(UNSET, pair)) {
-    const { endNode, endOffset } = holds[Math.floor(pair / holds.length)]!;
-    const { beginNode, beginOffset } = holds[pair % holds.length]!;
+    const { endNode, endOffset } = holds[Math.floor(pair / count)]!;
+    const { beginNode, beginOffset } = holds[pair % count]!;
     const weight = endOffset - beginOffset;
-    let literal;
-    if (distance[endNode * size + beginNode]! >= weight) literal = ALWAYS;
-    else if (distance[beginNode * size + endNode]! + weight > 0) literal = NEVER;
-    else literal = literals.find(endNode, beginNode, weight);
-    if (literal === undefined) {
-      literal = literals.add(endNode, beginNode, weight);
-      literals.add(beginNode, endNode, 1 - weight);
-    }
-    before[pair] = literal;
+    if (distance[endNode * size + beginNode]! >= weight) before[pair] = ALWAYS;
+    else if (distance[beginNode * size + endNode]! + weight > 0) before[pair] = NEVER;
+    else before[pair] = literals.edgeOrNot(endNode, beginNode, weight);
   }
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { solve, type Problem, type Solution, type SolveOptions } from './index.ts';
 import { bruteForce, isValid, objective } from './testing/brute-force.ts';
@@ -13,8 +13,8 @@ const withOptions = smallProblem.chain((problem) => {
   return fc.tuple(fc.constant(problem), options);
 });
 
-function forAll(check: (problem: Problem, options: SolveOptions) => void, numRuns: number): void {
-  fc.assert(
+function forAll(check: (problem: Problem, options: SolveOptions) => void, numRuns: number): Promise<void> {
+  return fc.assert(
     fc.property(withOptions, ([problem, options]) => check(problem, options)),
     { seed: 3, numRuns },
   );
@@ -33,9 +33,9 @@ function expectTruthful(problem: Problem, options: SolveOptions, best: number): 
   return solution;
 }
 
-describe('solve, on small random problems', { timeout: 120_000 }, () => {
-  it('agrees with brute force, and claims nothing false when stopped early', () => {
-    forAll((problem, options) => {
+describe('solve, on small random problems', () => {
+  it('agrees with brute force, and claims nothing false when stopped early', async () => {
+    await forAll((problem, options) => {
       const best = bruteForce(problem, SPREAD, options);
       const { status, spent } = expectTruthful(problem, options, best);
       expect(status).toBe(best === Infinity ? 'infeasible' : 'optimal');
@@ -45,8 +45,8 @@ describe('solve, on small random problems', { timeout: 120_000 }, () => {
     }, 400);
   });
 
-  it('does at least as well as a valid hint at the first try', () => {
-    forAll((problem, { minimize }) => {
+  it('does at least as well as a valid hint at the first try', async () => {
+    await forAll((problem, { minimize }) => {
       const hint = solve(problem, { minimize }).starts;
       if (!hint) return;
       const { starts } = solve(problem, { minimize, hint, firstOnly: true });
@@ -54,7 +54,9 @@ describe('solve, on small random problems', { timeout: 120_000 }, () => {
     }, 500);
   });
 
-  it('gives the same answer every time', () => {
-    forAll((problem, options) => expect(solve(problem, options)).toEqual(solve(problem, options)), 100);
+  it('gives the same answer every time', async () => {
+    await forAll((problem, options) => {
+      expect(solve(problem, options)).toEqual(solve(problem, options));
+    }, 100);
   });
 });

@@ -5,10 +5,12 @@ import { buildModel, END, ORIGIN, type Model } from './model.ts';
 import { Network, NO_PATH } from './network.ts';
 import type { Problem, Solution, SolveOptions } from './problem.ts';
 import { buildResources } from './resources.ts';
-import { search } from './search.ts';
+import { Search } from './search.ts';
 import { State } from './state.ts';
+import { tighten } from './tighten.ts';
 
-export const DEFAULT_BUDGET = 40_000_000;
+/** Enough to prove nearly every dinner optimal. docs/solver.md says what a unit costs in time. */
+export const DEFAULT_BUDGET = 30_000_000;
 
 /** Schedules a problem. The same input always gives the same answer. Throws if the input is malformed. */
 export function solve(problem: Problem, options: SolveOptions = {}): Solution {
@@ -31,12 +33,16 @@ export function solve(problem: Problem, options: SolveOptions = {}): Solution {
   const literals = new Literals(model.size);
   const resources = buildResources(model, network, literals, meter);
   const goal = { from, to, budget, firstOnly, hint: hintedTimes(model, hint) };
-  const { best, proved } = search(new State(network, literals, meter), resources, goal);
+  const search = new Search(new State(network, literals, meter), resources, goal);
+  const proved = search.run();
+  const { best } = search;
   if (!best) return { status: proved ? 'infeasible' : 'unknown', spent: meter.spent };
 
+  const noWorse = { from: to, to: from, weight: best[from]! - best[to]! };
+  const times = tighten(best, [...model.arcs, noWorse], resources, meter);
   const starts = problem.tasks.map(({ id }): [string, number] => {
     const { node, offset } = model.startOf.get(id)!;
-    return [id, best[node]! + offset];
+    return [id, times[node]! + offset];
   });
   return { status: proved ? 'optimal' : 'feasible', starts: Object.fromEntries(starts), spent: meter.spent };
 }

@@ -16,6 +16,8 @@ export const FALSE = -1;
 export const OPEN = 0;
 
 const NO_LABEL = ALWAYS;
+/** Room for the literals that `openLiteral` adds during the search. */
+const SPARE_VARIABLES = 128;
 
 export class State {
   readonly network: Network;
@@ -37,15 +39,15 @@ export class State {
   private readonly watchers: (Nogood[] | undefined)[];
 
   constructor(network: Network, literals: Literals, meter: Meter) {
-    const variables = literals.count / 2;
+    const variables = literals.count / 2 + SPARE_VARIABLES;
     this.network = network;
     this.literals = literals;
     this.meter = meter;
-    this.value = new Int8Array(literals.count);
+    this.value = new Int8Array(2 * variables);
     this.levelOf = new Int32Array(variables);
     this.trail = new Int32Array(variables);
     this.forcedBy = new Array<undefined>(variables).fill(undefined);
-    this.watchers = new Array<undefined>(literals.count).fill(undefined);
+    this.watchers = new Array<undefined>(2 * variables).fill(undefined);
     this.value[ALWAYS] = TRUE;
     this.value[ALWAYS ^ 1] = FALSE;
   }
@@ -68,6 +70,13 @@ export class State {
     if (this.level === 0) this.network.commit();
     this.levelStarts[this.level++] = { trailLength: this.trailLength, edgeCount: this.network.edgeCount };
     this.assign(literal, undefined);
+  }
+
+  /** At level 0, an open literal for an edge that is neither implied nor refuted; none once room runs out. */
+  openLiteral(from: number, to: number, weight: number): number | undefined {
+    const { literals, value } = this;
+    const literal = literals.count < value.length ? literals.edgeOrNot(from, to, weight) : ALWAYS;
+    return value[literal] === OPEN ? literal : undefined;
   }
 
   /** At level 0, adds an edge for good. False if that leaves no schedule. */
@@ -116,10 +125,6 @@ export class State {
       if (conflict) return conflict;
     }
     return undefined;
-  }
-
-  isDecision(literal: number): boolean {
-    return this.trail[this.levelStarts[this.levelOf[literal >> 1]! - 1]!.trailLength] === literal;
   }
 
   /** The older true literals that forced this one. The list may also hold the literal's own opposite. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Problem } from '../problem.ts';
 
 /** No two starts of a small problem are further apart than this, so brute force up to it misses nothing. */
