@@ -47,7 +47,7 @@ ingredients:
   - { ingredientId: onion, quantity: 50, unit: g, weight: 3 }
   - { ingredientId: butter, quantity: 60, unit: g, weight: 8 }
   - { ingredientId: grana-padano, quantity: 60, unit: g, weight: 7 }
-  - { ingredientId: saffron, quantity: 4, unit: pinch, weight: 27, defining: true, note: { en: "about 25 threads to a pinch", ja: "ひとつまみは25本ほど" } }
+  - { ingredientId: saffron, quantity: 0.5, unit: tsp, weight: 27, defining: true, note: { en: "loosely filled; a teaspoon is about 0.6 g", ja: "ふんわり量る。小さじ1で約0.6g" } }
   - { ingredientId: carnaroli, quantity: 300, unit: g, weight: 25, defining: true, note: { en: "unwashed", ja: "洗わない" } }
 steps:
   - key: start

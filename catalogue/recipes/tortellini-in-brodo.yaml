@@ -56,8 +56,8 @@ steps:
   - key: marinate
     label: { en: "Season the pork", ja: "豚肉に下味をつける" }
     text:
-      en: "Chop the {garlic} and the leaves of the {rosemary} with the {pork-salt}, and rub over the {pork-loin}. Wrap and refrigerate for 20 hours, or up to two days. Wash your hands and the board."
-      ja: "{garlic}と{rosemary}の葉を{pork-salt}と一緒に刻み、{pork-loin}にすり込む。ラップで包み、冷蔵庫に20時間から2日おく。手とまな板を洗う。"
+      en: "Chop the {garlic} and a few leaves from the {rosemary} with the {pork-salt}, and rub over the {pork-loin}. Wrap and refrigerate for 20 hours, or up to two days. Wash your hands and the board."
+      ja: "{garlic}と{rosemary}の葉少々を{pork-salt}と一緒に刻み、{pork-loin}にすり込む。ラップで包み、冷蔵庫に20時間から2日おく。手とまな板を洗う。"
     durationMin: 1200
     handsMin: 6
     after: []
