@@ -1,9 +1,11 @@
 import {
   type Area,
   type Art,
+  at,
   blob,
   border,
   bow,
+  box,
   dust,
   fill,
   jitter,
@@ -24,7 +26,7 @@ const CRUMB: Tones = ['#C48C40', '#F0D398', '#FBEBC2'];
 export const FRIED_CRUMBS: Tones = ['#96500F', '#D8932E', '#F3C25E'];
 export const PASTRY: Tones = ['#A25E1C', '#E0A548', '#F6D488'];
 
-export const grillMarks = (count: number, gap: number, opacity = 0.6): Art =>
+const grillMarks = (count: number, gap: number, opacity = 0.6): Art =>
   times(count, (bar) => {
     const mark = place(spindle(bow(60, 0), 3.2), [(bar - (count - 1) / 2) * gap, 0, 68]);
     return fill(jitter(mark, 0.8), '#6A3010', opacity);
@@ -54,12 +56,24 @@ export function crumbing(area: Area): Art {
 export const morsel =
   (tones: Tones, radius: number): Part =>
   (spot) =>
-    piece(spot, jitter(blob(ORIGIN, radius, radius * 0.82, 0, 10), radius * 0.27, spot), tones, {
-      detail:
-        radius > 6
-          ? [dust([0, 0, radius], 7, tones[0], 1.6, 0.5), dust([0, 0, radius], 6, tones[2], 1.8)]
-          : '',
-      plump: 0.8,
+    piece(spot, jitter(blob(ORIGIN, radius, radius * 0.8, 0, 15), radius * 0.3, spot), tones, {
+      detail: at(
+        [0, 0, spot[0] * 9],
+        dust([0, 0, radius], 6, tones[0], radius * 0.26, 0.55),
+        dust([0, 0, radius * 0.9], 5, tones[2], radius * 0.3),
+      ),
+      plump: 0.6,
     });
 
 export const icingSugar = (area: Area, count: number): Art => dust(area, count, '#FFFFFF', 0.9, 0.9);
+
+export const POLENTA: Tones = ['#D2900E', '#F6C636', '#FFE27A'];
+
+/** A slab of set polenta, marked by the grill. */
+export const grilledPolenta: Part = (spot) =>
+  piece(spot, jitter(box(ORIGIN, 56, 36, 4), 1, spot), POLENTA, {
+    detail: [dust([0, 0, 62, 42], 320, POLENTA[0], 0.9, 0.6), grillMarks(6, 21, 0.75)],
+    thickness: 11,
+    side: '#E2A420',
+    plump: 0.1,
+  });

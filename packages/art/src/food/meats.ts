@@ -1,5 +1,4 @@
 import { sheen } from './sauces.ts';
-import { chunk } from './vegetables.ts';
 import {
   type Area,
   type Art,
@@ -31,7 +30,6 @@ import {
   type Tones,
 } from '../kit/index.ts';
 
-export const SEARED: Tones = ['#7A3C12', '#C4823A', '#E8B86C'];
 export const BONE: Tones = ['#B08E58', '#EEDDB4', '#FFF8E2'];
 
 /** A crisp baton of guanciale, striped with lean and fat. */
@@ -82,7 +80,7 @@ export const rib = (spot: Spot, length: number): Art =>
   });
 
 /** A bone that runs from its spot along x and ends in a knuckle. */
-export function bone(spot: Spot, length: number, halfWidth = 5): Art {
+function bone(spot: Spot, length: number, halfWidth = 5): Art {
   const shaft = stretch(
     points('0,-1 0.5,-0.9 0.78,-1 0.9,-2 1.03,-1.5 0.97,0 1.03,1.5 0.9,2 0.78,1 0.5,0.9 0,1'),
     length,
@@ -122,12 +120,21 @@ export const fibres = (area: Area, count: number, [edge, , light]: Tones): Art =
 export const stewedChunk =
   (tones: Tones): Part =>
   (spot) =>
-    piece(spot, roughen(chunk(spot, 28, 22), 1.4, 5), tones, {
-      detail: [fibres([0, 0, 28, 22], 34, tones), sheen([0, 0, 20, 14], 4)],
-      thickness: 8,
-      gloss: 0.45,
-      shadow: 0.5,
-    });
+    piece(
+      spot,
+      roughen(bevel(jitter(points('-28,-20 4,-25 29,-15 27,20 -6,23 -29,15'), 6, spot), 2), 2, 5),
+      tones,
+      {
+        detail: [
+          fibres([0, 0, 28, 22], 20, tones),
+          glow(jitter(oval([8, 6], 26, 16), 4, spot), tones[0], 0.65),
+          sheen([0, 0, 20, 14], 4),
+        ],
+        thickness: 8,
+        gloss: 0.45,
+        shadow: 0.5,
+      },
+    );
 
 export const twine = (spine: Outline): Art => [
   at([1.5, 1], line(spine, SHADOW, 5, 0.4)),

@@ -88,7 +88,7 @@ function bundle({ tones: [edge, body, light], width, abreast, coating }: Strand,
 const GOLDEN_TURN = 137.5;
 
 /** Loose loops under crossing bundles: pasta as it falls from the tongs. */
-export function tangle(strand: Strand, radius = 118): Art {
+function tangle(strand: Strand, radius = 118): Art {
   const random = seeded(strand);
   const size = radius / 118;
   const low = { ...strand, tones: deepen(strand.tones, 0.28), abreast: Math.max(1, strand.abreast - 1) };
@@ -131,8 +131,8 @@ export function nest(strand: Strand, radius = 124): Art {
 export function twirl(strand: Strand, [x, y]: Point, radius: number, height: number): Art {
   const random = seeded(strand, radius);
   const low = { ...strand, tones: deepen(strand.tones, 0.25), abreast: 2 };
-  const skirt = ring([x, y, radius * 0.78, radius * 0.42], 13).toSorted((a, b) => a[1] - b[1]);
-  const levels = 17;
+  const skirt = ring([x, y, radius * 0.86, radius * 0.48], 15).toSorted((a, b) => a[1] - b[1]);
+  const levels = 15;
   return [
     bed([x, y, radius, radius * 0.56], strand.tones[0]),
     skirt.map((centre) =>
@@ -150,7 +150,11 @@ export function twirl(strand: Strand, [x, y]: Point, radius: number, height: num
         drift: -7,
       };
       return at(
-        [x + random(-4, 4), y - 8 - height * share, (level % 2 ? 1 : -1) * random(3, 12)],
+        [
+          x + random(-4, 4),
+          y - 8 - height * share,
+          (level % 3 ? -1 : 0.8) * random(8, 24) * (0.45 + share * 0.7),
+        ],
         fill(oval(ORIGIN, reach, reach * 0.52), strand.tones[0]),
         bundle({ ...strand, tones: deepen(strand.tones, 0.2 * (1 - share)) }, loop),
       );

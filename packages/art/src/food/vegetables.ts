@@ -72,7 +72,7 @@ export const aubergineRound: Part = (spot) => {
   const outline = jitter(blob(ORIGIN, 30, 26, 0.04), 1.5, spot);
   const detail = [
     scatter([0, 0, 18], 6, 8).map((patch) => glow(blob(patch, 11, 8), '#7A340E', 0.6)),
-    ring([0, 0, 12, 10], 11).map((seed) => fill(oval(seed, 2, 0.9), '#5A2A0C', 0.8)),
+    dust([0, 0, 15, 12], 14, '#6A3410', 1.1, 0.7),
     border(outline, AUBERGINE_SKIN, 7),
     sheen([0, 0, 16], 3),
   ];
@@ -125,7 +125,7 @@ export const pepperStrip =
     const spine = bow(34, seeded(spot)(6, 18));
     const detail = [
       line(place(spine, [0, 6]), tones[2], 3, 0.7),
-      scatter([0, -2, 26, 4], 2, 14).map((blister) => glow(blob(blister, 8, 5), '#4A1C08', 0.5)),
+      scatter([0, -2, 26, 4], 2, 14).map((blister) => glow(blob(blister, 8, 5), '#7A2A08', 0.35)),
     ];
     const outline = sleeve(spine, (share) => 4.5 + 4 * Math.sin(share * 2.6));
     return piece(spot, outline, tones, { detail, gloss: 0.85, thickness: 2 });

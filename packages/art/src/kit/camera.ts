@@ -2,7 +2,7 @@ import { distance, type Point } from './geometry.ts';
 import { type Art, transform } from './svg.ts';
 
 /** How much the table is foreshortened when layered food is seen from a seat. */
-export const SQUASH = 0.68;
+const SQUASH = 0.68;
 
 /** Turns something drawn from overhead to the seated view, with its centre at height `y`. */
 export const tilted = (y: number, ...art: Art[]): Art =>

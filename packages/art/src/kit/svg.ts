@@ -5,7 +5,7 @@ import { cycle } from './random.ts';
 /** SVG markup, nested freely and painted in order. */
 export type Art = string | readonly Art[];
 
-export const markup = (art: Art): string => (typeof art === 'string' ? art : art.map(markup).join(''));
+const markup = (art: Art): string => (typeof art === 'string' ? art : art.map(markup).join(''));
 
 const round = (value: number): number => Math.round(value * 100) / 100;
 const pair = ([x, y]: Point): string => `${round(x)} ${round(y)}`;

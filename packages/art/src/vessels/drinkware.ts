@@ -34,7 +34,7 @@ export const espresso = (spot: Spot): Art =>
   );
 
 export const RED_WINE: Tones = ['#3C0A16', '#741628', '#A8303E'];
-export const AMBER_WINE: Tones = ['#9A4E0E', '#D98E24', '#F6C45C'];
+export const AMBER_WINE: Tones = ['#5E2608', '#A8560E', '#DC922C'];
 
 /** An osteria tumbler in the seated view. The spot is the middle of its mouth. */
 export function tumbler(spot: Spot, [edge, body, light]: Tones): Art {
