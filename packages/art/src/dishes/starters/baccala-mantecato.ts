@@ -53,5 +53,5 @@ export const baccalaMantecato = (): string =>
     plate(['waves', GLAZE.white, GLAZE.blue], 192),
     oilDrops([200, 200, 140], 60),
     parsley([200, 200, 142], 60),
-    deal(spots('200,112,-8,1.2 126,228,34,1.2 270,236,-40,1.2'), crostino),
+    deal(spots('160,116,-24,1.25 240,192,-16,1.25 172,284,-10,1.25'), crostino),
   );
