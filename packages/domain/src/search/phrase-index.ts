@@ -13,10 +13,35 @@ export interface PhraseIndex {
   find(term: string, visit: (phrase: number, fit: number) => void): void;
 }
 
+const PAIR_BUCKETS = 1 << 14;
+
+const pairBucket = (text: string, at: number): number =>
+  (text.charCodeAt(at) * 131 + text.charCodeAt(at + 1)) % PAIR_BUCKETS;
+
+/** Gives a function that visits every position of a term in a text that starts and ends with a line break. */
+function createScanner(text: string): (term: string, visit: (at: number) => void) => void {
+  // Positions that start with the same two characters are chained together; 0 ends a chain.
+  const first = new Uint32Array(PAIR_BUCKETS);
+  const next = new Uint32Array(text.length);
+  for (let at = text.length - 2; at > 0; at--) {
+    const bucket = pairBucket(text, at);
+    next[at] = first[bucket]!;
+    first[bucket] = at;
+  }
+
+  return (term, visit) => {
+    if (term.length === 1)
+      for (let at = text.indexOf(term); at !== -1; at = text.indexOf(term, at + 1)) visit(at);
+    else
+      for (let at = first[pairBucket(term, 0)]!; at !== 0; at = next[at]!)
+        if (text.startsWith(term, at)) visit(at);
+  };
+}
+
 /**
- * All phrases are folded into one string without their spaces, which the engine's own substring search
- * then scans. That finds parts of Japanese words, ignores spaces inside a name, and needs no more
- * building than one pass over the text, which matters on a phone.
+ * All phrases are folded into one string without their spaces, and terms are found as its substrings.
+ * That matches parts of Japanese words, ignores spaces inside a name, and takes only a few passes over
+ * the text to build, which matters on a phone.
  */
 export function createPhraseIndex(phrases: string[]): PhraseIndex {
   const lines = fold(phrases.map((phrase) => phrase.replaceAll('\n', ' ')).join('\n')).split('\n');
@@ -38,6 +63,8 @@ export function createPhraseIndex(phrases: string[]): PhraseIndex {
     phraseAt.fill(phrase, start, end);
   });
 
+  const scan = createScanner(text);
+
   function fitOf(start: number, stop: number): number {
     if (!isWordEdge[start]) return FIT.inside;
     if (!isWordEdge[stop]) return FIT.prefix;
@@ -48,14 +75,14 @@ export function createPhraseIndex(phrases: string[]): PhraseIndex {
     words,
     find(term, visit) {
       const spaced = isSpaced(term);
-      for (let at = text.indexOf(term); at !== -1; at = text.indexOf(term, at + 1)) {
+      scan(term, (at) => {
         const stop = at + term.length;
         const fit = fitOf(at, stop);
         // In English only the end of a compound counts: "fish" in "swordfish".
         if (spaced && fit === FIT.inside && !(term.length >= MIN_SPACED_LENGTH_INSIDE && isWordEdge[stop]))
-          continue;
+          return;
         visit(phraseAt[at]!, fit);
-      }
+      });
     },
   };
 }
