@@ -1,0 +1,9 @@
+id: tarako
+name: { en: "tarako", ja: "たらこ" }
+aliases: ["タラコ", "鱈子", "salted pollock roe"]
+category: meat_fish
+allergens: [fish]
+where:
+  en: "Any supermarket. Choose uncoloured roe sold for eating raw, without chilli."
+  ja: "どのスーパーにもあります。辛子明太子ではなく、生食用の無着色のものを選びます。"
+asOf: "2027-01"
