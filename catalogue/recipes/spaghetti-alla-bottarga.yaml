@@ -42,7 +42,7 @@ ingredients:
   - { ingredientId: spaghetti, quantity: 320, unit: g, weight: 13 }
 steps:
   - key: grate
-    label: { en: "Prepare the roe", ja: "{bottarga:name}の準備" }
+    label: { en: "Prepare the roe", ja: "魚卵の下ごしらえ" }
     text:
       en: "Peel the membrane from the {bottarga}. Shave a quarter into thin petals for the top, and grate the rest finely. Cover both."
       ja: "{bottarga}の薄皮をむく。1/4は飾り用にごく薄く削り、残りは細かくすりおろす。どちらもラップをかける。"
