@@ -29,6 +29,7 @@ tools:
   - key: fryer
     sizes:
       - { upTo: 2, name: { en: "16 cm deep pan", ja: "16cmの揚げ鍋" } }
+      - { upTo: 4, name: { en: "20 cm deep pan", ja: "20cmの揚げ鍋" } }
       - { upTo: 20, name: { en: "24 cm deep pan", ja: "24cmの揚げ鍋" } }
   - key: pan
     sizes:
@@ -45,7 +46,7 @@ ingredients:
   - { ingredientId: salted-capers, quantity: 20, unit: g, weight: 8 }
   - { ingredientId: tinned-tomato, quantity: 200, unit: g, weight: 7 }
   - { ingredientId: water, quantity: 800, unit: ml, weight: 0, note: { en: "for blanching", ja: "セロリの下ゆで用" } }
-  - { ingredientId: frying-oil, quantity: 500, unit: ml, weight: 2 }
+  - { ingredientId: frying-oil, quantity: 600, unit: ml, weight: 2, note: { en: "a guide: go by the depth in the pan", ja: "目安。鍋に入れた深さで加減する" } }
   - { ingredientId: olive-oil, quantity: 30, unit: ml, weight: 4 }
   - { ingredientId: white-wine-vinegar, quantity: 60, unit: ml, weight: 12, defining: true }
   - { ingredientId: sugar, quantity: 25, unit: g, weight: 7 }
