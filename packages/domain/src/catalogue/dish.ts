@@ -1,5 +1,5 @@
 import { formatAmount, scaleAmount, type Amount } from '../quantity/index.ts';
-import type { Lang, Localized } from '../text/index.ts';
+import type { InOneLanguage, Lang, Localized } from '../text/index.ts';
 import type { CatalogueRecipe, DishStep, Step } from './model.ts';
 import { fillPlaceholders, type Placeholder } from './placeholders.ts';
 import { activeMinutesOf, growStep, totalMinutesOf } from './step-timing.ts';
@@ -93,7 +93,7 @@ const toolName = (tool: CatalogueRecipe['tools'][number], { servings, lang }: Di
   (tool.sizes.find(({ upTo }) => servings <= upTo) ?? tool.sizes.at(-1))?.name[lang] ?? '';
 
 /** Returns a function that writes out a step's texts with the names and amounts of this choice. */
-export function stepWriter(recipe: CatalogueRecipe, choice: DishChoice): (step: Step) => Pick<DishStep, 'label' | 'text' | 'cue' | 'why' | 'rescue'> {
+export function stepWriter(recipe: CatalogueRecipe, choice: DishChoice): (step: Step) => InOneLanguage<Step> {
   const { servings, lang } = choice;
   const rows = swapRows(recipe, activeSubstitutes(recipe, choice.swaps));
 
@@ -115,7 +115,8 @@ export function stepWriter(recipe: CatalogueRecipe, choice: DishChoice): (step: 
   }
 
   const write = (text: Localized): string => fillPlaceholders(text[lang], fill);
-  return ({ label, text, cue, why, rescue }) => ({
+  return ({ label, text, cue, why, rescue, ...timing }) => ({
+    ...timing,
     label: write(label),
     text: write(text),
     cue: cue && write(cue),
@@ -130,8 +131,8 @@ export function prepareDish(recipe: CatalogueRecipe, choice: DishChoice): Dish {
   const rows = swapRows(recipe, substitutes).map((row) => prepareRow(recipe, row, choice));
   const write = stepWriter(recipe, choice);
   const steps = swapSteps(recipe, substitutes).map((step): DishStep => {
-    const { growth: _growth, ...kept } = step;
-    return { ...kept, ...growStep(step, recipe.baseServings, servings), ...write(step) };
+    const { growth: _growth, ...written } = write(step);
+    return { ...written, ...growStep(step, recipe.baseServings, servings) };
   });
   return {
     recipeId: recipe.id,

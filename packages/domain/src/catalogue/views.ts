@@ -11,10 +11,8 @@ export function recipeCard(recipe: CatalogueRecipe, lang: Lang): RecipeCard {
 
 /** The recipe in one language, with its steps and its substitutes' steps written out at base servings. */
 export function recipeInLanguage(recipe: CatalogueRecipe, lang: Lang): Recipe {
-  const written = (steps: Step[], swaps: Swaps): Recipe['steps'] => {
-    const write = stepWriter(recipe, { servings: recipe.baseServings, swaps, lang });
-    return steps.map((step) => ({ ...step, ...write(step) }));
-  };
+  const written = (steps: Step[], swaps: Swaps): Recipe['steps'] =>
+    steps.map(stepWriter(recipe, { servings: recipe.baseServings, swaps, lang }));
   const ingredients = recipe.ingredients.map((row) => ({
     ...row,
     substitutes: row.substitutes.map((substitute) => ({

@@ -1,0 +1,3 @@
+export * from './clock.ts';
+export * from './request.ts';
+export * from './timeline.ts';
