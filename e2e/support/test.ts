@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { join } from 'node:path';
 import { startDemo, type Demo } from './demo.ts';
 
 interface TestFixtures {
@@ -18,7 +19,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   demo: [
     async ({ serverEnv }, run) => {
-      await using demo = await startDemo({ env: serverEnv });
+      await using demo = await startDemo({
+        env: serverEnv,
+        imports: [join(import.meta.dirname, '../fixtures')],
+      });
       await run(demo);
     },
     { scope: 'worker', timeout: 180_000 },

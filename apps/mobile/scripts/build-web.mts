@@ -42,7 +42,11 @@ async function addServiceWorker(dir: string): Promise<void> {
       {
         urlPattern: /\/images\//,
         handler: 'CacheFirst',
-        options: { cacheName: 'pictures', expiration: { maxEntries: 2500, purgeOnQuotaError: true } },
+        options: {
+          cacheName: 'pictures',
+          matchOptions: { ignoreVary: true },
+          expiration: { maxEntries: 2500, purgeOnQuotaError: true },
+        },
       },
     ],
   });

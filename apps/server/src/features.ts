@@ -1,10 +1,14 @@
+import { accountsFeature } from './accounts/routes.ts';
 import { catalogueFeature } from './catalogue/routes.ts';
+import { coachingFeature } from './coaching/routes.ts';
 import type { FeatureFactory } from './context.ts';
 import { healthFeature } from './system/health.ts';
 
 export const features = {
   health: healthFeature,
   catalogue: catalogueFeature,
+  accounts: accountsFeature,
+  coaching: coachingFeature,
 } satisfies Record<string, FeatureFactory>;
 
 export type Features = Record<keyof typeof features, FeatureFactory>;

@@ -1,3 +1,4 @@
+import { REFUSAL_CODES } from '@tavola/domain/coaching';
 import { z } from 'zod';
 
 /** Every refusal the API can give. The app translates each code, so a new one needs a translation too. */
@@ -12,9 +13,11 @@ export const errorCodeSchema = z.enum([
   'unavailable',
   'internal',
   // Accounts
-  // Lists
+  'email_taken',
+  'bad_credentials',
   // Coaching
-  // Billing
+  'no_uses_left',
+  ...REFUSAL_CODES,
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

@@ -45,9 +45,39 @@ const messages: Record<FailureCode, Record<Lang, string>> = {
     ja: 'サーバーで問題が発生しました。しばらくしてからお試しください。',
   },
   // Accounts
-  // Lists
+  email_taken: {
+    en: 'This e-mail address already has an account. Sign in instead.',
+    ja: 'このメールアドレスは登録済みです。ログインしてください。',
+  },
+  bad_credentials: {
+    en: 'The e-mail address or the password is wrong.',
+    ja: 'メールアドレスかパスワードが違います。',
+  },
   // Coaching
-  // Billing
+  no_uses_left: {
+    en: 'You have no coaching uses left this month.',
+    ja: '今月の段取りの回数を使い切りました。',
+  },
+  needs_oven: { en: 'This menu needs an oven', ja: 'この献立にはオーブンが必要です' },
+  too_soon: { en: 'There isn’t enough time before then.', ja: 'その時刻には間に合いません。' },
+  needs_night: {
+    en: 'This menu would need work between 23:00 and 07:00.',
+    ja: 'この献立は23時から7時の間に作業が必要です。',
+  },
+  cook_away: { en: 'This menu would need work while you are out.', ja: 'この献立は外出中に作業が必要です。' },
+  needs_burners: {
+    en: 'This menu needs more burners at once.',
+    ja: 'この献立にはコンロの口数が足りません。',
+  },
+  oven_busy: { en: 'These dishes need the oven at the same time.', ja: 'オーブンを使う時間が重なります。' },
+  needs_hands: {
+    en: 'These dishes need more hands at once than you have.',
+    ja: '仕上げが重なり、手が足りません。',
+  },
+  undecided: {
+    en: 'The search ended before it found a plan for this menu.',
+    ja: 'この献立の段取りを見つけきれませんでした。',
+  },
 };
 
 export function errorMessage(code: FailureCode, lang: Lang = getLanguage()): string {

@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { onChanceToSync } from '../data/online.ts';
+import { sendTicks } from '../features/timeline/saved-timelines.ts';
 import { ConfirmHost } from '../platform/confirm';
 import { ToastHost } from '../ui/toast.tsx';
 
 /** Work and overlays that belong to no screen. Mounted once, for as long as the app runs. */
 export function Hosts(): ReactNode {
+  useEffect(() => onChanceToSync(() => void sendTicks()), []);
   return (
     <>
       <ToastHost />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscoverScreen } from '../features/catalogue/discover-screen.tsx';
+import { useCatalogueRefresh } from '../features/catalogue/use-catalogue.ts';
 import { ScreenErrorBoundary } from '../ui/error-boundary.tsx';
 import { useReducedMotion } from '../ui/reduced-motion.ts';
 import { Dock } from './dock.tsx';
@@ -20,10 +21,8 @@ const Lists = laterScreen((parts) => parts.ListsScreen);
 const Coaching = laterScreen((parts) => parts.CoachingScreen);
 const Account = laterScreen((parts) => parts.AccountScreen);
 const Recipe = laterScreen((parts) => parts.RecipeScreen);
-const CookRecipe = laterScreen((parts) => parts.CookRecipeScreen);
 const List = laterScreen((parts) => parts.ListScreen);
 const Timeline = laterScreen((parts) => parts.TimelineScreen);
-const CookTimeline = laterScreen((parts) => parts.CookTimelineScreen);
 const Plans = laterScreen((parts) => parts.PlansScreen);
 
 function Tabs(): ReactNode {
@@ -54,16 +53,15 @@ function AboveTabs({ children }: { children: ReactNode }): ReactNode {
 export function RootNavigator(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
   const parts = useLaterParts();
+  useCatalogueRefresh();
   return (
     <>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Group screenLayout={({ children }) => <AboveTabs>{children}</AboveTabs>}>
           <Stack.Screen name="Recipe" component={Recipe} />
-          <Stack.Screen name="CookRecipe" component={CookRecipe} />
           <Stack.Screen name="List" component={List} />
           <Stack.Screen name="Timeline" component={Timeline} />
-          <Stack.Screen name="CookTimeline" component={CookTimeline} />
           <Stack.Screen name="Plans" component={Plans} />
         </Stack.Group>
       </Stack.Navigator>

@@ -4,18 +4,16 @@ export type TabParams = {
   Discover: undefined;
   Search: undefined;
   Lists: undefined;
-  /** `recipeId` fills that dish's slot; `timelineId` fills the whole form from a past timeline. */
-  Coaching: { recipeId?: string; timelineId?: string } | undefined;
+  /** `recipeId` fills that dish's slot. */
+  Coaching: { recipeId?: string } | undefined;
   Account: undefined;
 };
 
 export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Recipe: { recipeId: string };
-  CookRecipe: { recipeId: string };
   List: { listId: string };
   Timeline: { timelineId: string };
-  CookTimeline: { timelineId: string };
   Plans: undefined;
 };
 
@@ -39,10 +37,8 @@ export const linking: LinkingOptions<RootParams> = {
         screens: { Discover: '', Search: 'search', Lists: 'lists', Coaching: 'coaching', Account: 'account' },
       },
       Recipe: 'recipes/:recipeId',
-      CookRecipe: 'recipes/:recipeId/cook',
       List: 'lists/:listId',
       Timeline: 'timelines/:timelineId',
-      CookTimeline: 'timelines/:timelineId/cook',
       Plans: 'plans',
     },
   },

@@ -1,11 +1,18 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns.ts';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
-  email: text(),
+  email: text().unique(),
+  passwordHash: text(),
   createdAt: instant().notNull(),
 });
+
+export const attempts = pgTable(
+  'attempts',
+  { subject: text().notNull(), minute: integer().notNull(), count: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.subject, table.minute] })],
+);
 
 export const sessions = pgTable(
   'sessions',

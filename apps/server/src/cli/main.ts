@@ -2,13 +2,14 @@
 import { inspect } from 'node:util';
 import { Command } from 'commander';
 import { OperatorError } from '../runtime/operator-error.ts';
+import type { PlanOptions } from './plan.ts';
 
 // Each command loads its own code, so that none waits for a database or a library that it does not use.
 const program = new Command('tavola').description('Traditional Italian cooking for home cooks in Japan.');
 
 program
   .command('demo')
-  .description('run the app with an embedded database, the bundled recipes and test purchases')
+  .description('run the app with an embedded database and the bundled recipes')
   .action(async () => (await import('./demo.ts')).demo());
 
 program
@@ -24,6 +25,18 @@ program
   .action(async (paths: string[], options: { check?: boolean }) =>
     (await import('./import.ts')).importCatalogue(paths, options),
   );
+
+program
+  .command('plan')
+  .description('print a timeline for bundled recipes, with no server')
+  .argument('<ids...>', 'recipe ids')
+  .requiredOption('--at <time>', 'the serving time, such as 2030-05-04T19:00+09:00')
+  .option('--servings <n>', 'how many people', '4')
+  .option('--burners <n>', 'how many burners', '2')
+  .option('--no-oven', 'the kitchen has no oven')
+  .option('--in-courses', 'serve course by course')
+  .option('--json', 'print the timeline or the refusal as JSON')
+  .action(async (ids: string[], options: PlanOptions) => (await import('./plan.ts')).plan(ids, options));
 
 try {
   await program.parseAsync();

@@ -1,10 +1,19 @@
+import { MONTHLY_USES } from '@tavola/domain/coaching';
 import type { ReactNode } from 'react';
-import { common } from '../../i18n/common.ts';
 import { useStrings } from '../../i18n/strings.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { UsesCard } from '../accounts/uses-card.tsx';
+import { strings } from './strings.ts';
 
-export function PlansScreen(_props: ScreenProps<'Plans'>): ReactNode {
-  const t = useStrings(common);
-  return <Screen title={t('account')}>{null}</Screen>;
+export function PlansScreen(): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Screen title={t('plans')}>
+      <UsesCard />
+      <Text>{t('free', { count: MONTHLY_USES.free })}</Text>
+      <Notice message={t('noStore')} />
+    </Screen>
+  );
 }

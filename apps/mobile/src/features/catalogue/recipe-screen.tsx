@@ -1,10 +1,143 @@
-import type { ReactNode } from 'react';
+import {
+  MAX_SERVINGS,
+  MIN_SERVINGS,
+  prepareDish,
+  scoreRecipe,
+  type CatalogueRecipe,
+  type Swaps,
+} from '@tavola/domain/catalogue';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { common } from '../../i18n/common.ts';
+import { useFormat } from '../../i18n/format.ts';
 import { useStrings } from '../../i18n/strings.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { announce } from '../../platform/announce';
+import { Button } from '../../ui/button.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Section } from '../../ui/section.tsx';
+import { Stepper } from '../../ui/stepper.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/theme.ts';
+import { AddToListSheet } from '../lists/add-to-list-sheet.tsx';
+import { IngredientList } from './ingredient-list.tsx';
+import { originalName } from './ingredient-name.ts';
+import { IngredientNotes } from './ingredient-notes.tsx';
+import { RecipeGate } from './recipe-gate.tsx';
+import { RecipeIntro } from './recipe-intro.tsx';
+import { RecipeMethod } from './recipe-method.tsx';
+import { setServings, setSwaps, useRecipeSession } from './recipe-session.ts';
+import { ScoreCard } from './score-card.tsx';
+import { ScoreRing } from './score-ring.tsx';
+import { strings } from './strings.ts';
+import { SubstituteSheet } from './substitute-sheet.tsx';
 
-export function RecipeScreen(_props: ScreenProps<'Recipe'>): ReactNode {
-  const t = useStrings(common);
-  return <Screen title={t('discover')}>{null}</Screen>;
+/** About where the score card comes into view. From there on the bar carries the score. */
+const SCORE_IN_BAR_FROM = 560;
+
+export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactNode {
+  return (
+    <RecipeGate recipeId={route.params.recipeId}>
+      {(recipe) => <RecipePage key={recipe.id} recipe={recipe} />}
+    </RecipeGate>
+  );
 }
+
+function RecipePage({ recipe }: { recipe: CatalogueRecipe }): ReactNode {
+  const t = useStrings(strings);
+  const tCommon = useStrings(common);
+  const format = useFormat();
+  const { lang } = format;
+  const { servings, swaps, vanished } = useRecipeSession(recipe);
+  const dish = useMemo(() => prepareDish(recipe, { servings, swaps, lang }), [recipe, servings, swaps, lang]);
+  const score = useMemo(() => scoreRecipe(recipe, swaps), [recipe, swaps]);
+  // The steps are off screen when servings or swaps change, so they are redrawn after what the cook is looking at.
+  const settledDish = useDeferredValue(dish);
+  const [swapping, setSwapping] = useState<string>();
+  const [adding, setAdding] = useState(false);
+  const [scrolled, setScrolled] = useState(false);
+
+  function applySwaps(next: Swaps): void {
+    const { score: points, verdict } = scoreRecipe(recipe, next);
+    setSwaps(recipe.id, next);
+    setSwapping(undefined);
+    announce(t('scoreSpoken', { score: points, verdict: t(`verdict.${verdict}`) }));
+  }
+
+  const vanishedNames = format.list(vanished.flatMap((id) => originalName(recipe, id, lang) ?? []));
+  const scoreInBar = scrolled && (
+    <View aria-hidden style={styles.barScore}>
+      <Text variant="eyebrow" color="muted" maxFontSizeMultiplier={1.2}>
+        {t('score')}
+      </Text>
+      <ScoreRing score={score.score} size="small" />
+    </View>
+  );
+  const footer = <Button label={t('addToList')} onPress={() => setAdding(true)} />;
+
+  return (
+    <Screen
+      title={dish.title}
+      hideTitle
+      actions={scoreInBar}
+      footer={footer}
+      scrollProps={{
+        scrollEventThrottle: 100,
+        onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > SCORE_IN_BAR_FROM),
+      }}
+    >
+      {vanished.length > 0 && (
+        <Notice
+          tone="warning"
+          message={vanishedNames ? t('swapVanished', { names: vanishedNames }) : t('swapVanishedUnnamed')}
+          action={{ label: t('gotIt'), onPress: () => setSwaps(recipe.id, swaps) }}
+        />
+      )}
+      <RecipeIntro
+        recipe={recipe}
+        totalMinutes={settledDish.totalMinutes}
+        activeMinutes={settledDish.activeMinutes}
+      />
+      <ScoreCard recipe={recipe} dish={dish} score={score} onSwaps={applySwaps} />
+      <Section title={t('ingredients')} detail={recipe.portion?.[lang]}>
+        <View style={styles.servings}>
+          <Stepper
+            label={tCommon('servings')}
+            value={servings}
+            valueText={lang === 'ja' ? format.servings(servings) : undefined}
+            min={MIN_SERVINGS}
+            max={MAX_SERVINGS}
+            onChange={(next) => setServings(recipe.id, next)}
+          />
+        </View>
+        <IngredientList recipe={recipe} dish={dish} onSwap={setSwapping} />
+        <View style={styles.notes}>
+          <IngredientNotes dish={settledDish} />
+        </View>
+      </Section>
+      <RecipeMethod recipe={recipe} dish={settledDish} />
+      {swapping !== undefined && (
+        <SubstituteSheet
+          recipe={recipe}
+          dish={dish}
+          originalId={swapping}
+          onChoose={applySwaps}
+          onClose={() => setSwapping(undefined)}
+        />
+      )}
+      {adding && (
+        <AddToListSheet
+          dish={dish} shortTitle={recipe.shortTitle}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  barScore: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: space.md },
+  servings: { paddingVertical: space.sm },
+  notes: { paddingTop: space.md },
+});

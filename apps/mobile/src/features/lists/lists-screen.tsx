@@ -1,10 +1,64 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { linesOf } from '@tavola/domain/lists';
+import Plus from 'lucide-react-native/icons/plus';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { common } from '../../i18n/common.ts';
+import { useFormat } from '../../i18n/format.ts';
 import { useStrings } from '../../i18n/strings.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import { useOpenTab } from '../../navigation/open-tab.ts';
+import { Button } from '../../ui/button.tsx';
+import { Row } from '../../ui/row.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+import { createList, useLists } from './list-store.ts';
+import { NameForm } from './name-form.tsx';
+import { strings } from './strings.ts';
 
-export function ListsScreen(_props: ScreenProps<'Lists'>): ReactNode {
-  const t = useStrings(common);
-  return <Screen title={t('lists')}>{null}</Screen>;
+export function ListsScreen(): ReactNode {
+  const t = useStrings(strings);
+  const tCommon = useStrings(common);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const lists = useLists();
+  const [naming, setNaming] = useState(false);
+
+  function create(name: string): void {
+    setNaming(false);
+    navigation.navigate('List', { listId: createList(name) });
+  }
+
+  return (
+    <Screen
+      title={tCommon('lists')}
+      footer={<Button variant="secondary" icon={Plus} label={t('newList')} onPress={() => setNaming(true)} />}
+    >
+      {lists.length === 0 && (
+        <EmptyState
+          icon={ShoppingBasket}
+          title={t('empty')}
+          message={t('emptyDetail')}
+          action={{ label: t('browse'), onPress: () => openTab('Discover') }}
+        />
+      )}
+      <View>
+        {lists.map(({ id, name, createdAt, items }) => (
+          <Row
+            key={id}
+            title={name}
+            detail={format.facts(format.date(createdAt), t('items', { count: linesOf(items).length }))}
+            onPress={() => navigation.navigate('List', { listId: id })}
+          />
+        ))}
+      </View>
+      {naming && (
+        <Sheet open title={t('newList')} onClose={() => setNaming(false)}>
+          <NameForm name="" submitLabel={tCommon('save')} onSubmit={create} />
+        </Sheet>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,157 @@
+import type { CatalogueRecipe, Dish, DishRow } from '@tavola/domain/catalogue';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { Fragment, memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '../../i18n/format.ts';
+import { sentenceCase } from '../../i18n/sentence-case.ts';
+import { useStrings } from '../../i18n/strings.ts';
+import { Icon } from '../../ui/icon.tsx';
+import { Text } from '../../ui/text.tsx';
+import { radius, space, themedStyles, TOUCH_TARGET } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { strings } from './strings.ts';
+
+interface IngredientListProps {
+  recipe: CatalogueRecipe;
+  dish: Dish;
+  onSwap: (originalId: string) => void;
+}
+
+export function IngredientList({ recipe, dish, onSwap }: IngredientListProps): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const styles = useStyles();
+  const anySwappable = recipe.ingredients.some((row) => row.substitutes.length > 0);
+
+  function line(row: DishRow): ReactNode {
+    const original = recipe.ingredients.find(({ key }) => key === row.key);
+    const originalName = original && (original.label ?? original.name)[format.lang];
+    const swapped = row.substituteId !== undefined;
+    return (
+      <View role="listitem" style={styles.row}>
+        <Naming
+          name={sentenceCase(row.name)}
+          note={row.note}
+          insteadOf={swapped && originalName ? t('insteadOf', { name: originalName }) : undefined}
+          tier={row.tier === 'supermarket' ? undefined : format.tier(row.tier)}
+        />
+        <Text strong tabular style={styles.amount}>
+          {format.amount(row)}
+        </Text>
+        {originalName && original.substitutes.length > 0 ? (
+          <SwapButton
+            label={t('swapIngredient', { name: originalName })}
+            originalId={row.originalId}
+            swapped={swapped}
+            onSwap={onSwap}
+          />
+        ) : (
+          anySwappable && <View style={styles.swap} />
+        )}
+      </View>
+    );
+  }
+
+  return groupsOf(dish.rows).map(({ heading, rows }) => (
+    <View key={rows[0]?.key}>
+      {heading ? (
+        <Text variant="eyebrow" color="muted" level={3} style={styles.group}>
+          {heading}
+        </Text>
+      ) : null}
+      <View role="list">
+        {rows.map((row) => (
+          <Fragment key={row.key}>{line(row)}</Fragment>
+        ))}
+      </View>
+    </View>
+  ));
+}
+
+/** A row's heading runs on until another row names a different one. */
+function groupsOf(rows: DishRow[]): { heading?: string; rows: DishRow[] }[] {
+  const groups: { heading?: string; rows: DishRow[] }[] = [];
+  for (const row of rows) {
+    const last = groups.at(-1);
+    if (last && (row.group === undefined || row.group === last.heading)) last.rows.push(row);
+    else groups.push({ heading: row.group, rows: [row] });
+  }
+  return groups;
+}
+
+// These two take plain values, so that a change of servings redraws only the amounts.
+const Naming = memo(function Naming({
+  name,
+  note,
+  insteadOf,
+  tier,
+}: {
+  name: string;
+  note?: string;
+  insteadOf?: string;
+  tier?: string;
+}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.naming}>
+      <View style={styles.nameLine}>
+        <Text style={styles.name}>{name}</Text>
+        {tier ? (
+          <Text variant="caption" color="saffron" style={styles.tier}>
+            {tier}
+          </Text>
+        ) : null}
+      </View>
+      {insteadOf ? (
+        <Text variant="small" color="tomato">
+          {insteadOf}
+        </Text>
+      ) : null}
+      {note ? (
+        <Text variant="small" color="muted">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+});
+
+const SwapButton = memo(function SwapButton({
+  label,
+  originalId,
+  swapped,
+  onSwap,
+}: {
+  label: string;
+  originalId: string;
+  swapped: boolean;
+  onSwap: IngredientListProps['onSwap'];
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={() => onSwap(originalId)} style={styles.swap}>
+      <View style={[styles.disc, swapped && styles.discOn]}>
+        <Icon glyph={ArrowLeftRight} size={18} color={swapped ? 'paper' : 'tomato'} />
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  group: { paddingTop: space.gutter, paddingBottom: space.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  naming: { flex: 1, paddingVertical: space.sm, paddingRight: space.md },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: { flexShrink: 1 },
+  tier: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: 4, backgroundColor: colors.wash },
+  amount: { maxWidth: '35%', textAlign: 'right' },
+  swap: { width: TOUCH_TARGET, alignItems: 'flex-end', justifyContent: 'center' },
+  disc: { padding: 7, borderRadius: radius.round, borderWidth: 1, borderColor: colors.tomato },
+  discOn: { backgroundColor: colors.tomato },
+}));

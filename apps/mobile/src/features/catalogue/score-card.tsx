@@ -1,0 +1,145 @@
+import {
+  scoreRecipe,
+  supermarketVersion,
+  type CatalogueRecipe,
+  type Dish,
+  type Score,
+} from '@tavola/domain/catalogue';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Store from 'lucide-react-native/icons/store';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '../../i18n/format.ts';
+import { sentenceCase } from '../../i18n/sentence-case.ts';
+import { useStrings } from '../../i18n/strings.ts';
+import { Card } from '../../ui/card.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Row } from '../../ui/row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space, themedStyles } from '../../ui/theme.ts';
+import { originalName, substituteName } from './ingredient-name.ts';
+import { ScoreRing } from './score-ring.tsx';
+import { strings } from './strings.ts';
+
+interface ScoreCardProps {
+  recipe: CatalogueRecipe;
+  dish: Dish;
+  score: Score;
+  onSwaps: (swaps: Dish['swaps']) => void;
+}
+
+/** The score, what it is made of, and the two shortcuts: the supermarket version and the original. */
+export function ScoreCard({
+  recipe,
+  dish,
+  score: { score, verdict, costs },
+  onSwaps,
+}: ScoreCardProps): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const styles = useStyles();
+  const { lang } = format;
+  const supermarket = useMemo(() => supermarketVersion(recipe), [recipe]);
+
+  const hardToFind = dish.rows.filter((row) => row.tier !== 'supermarket');
+  const canShopCloser = hardToFind.some(
+    ({ originalId }) =>
+      supermarket.swaps[originalId] !== undefined && supermarket.swaps[originalId] !== dish.swaps[originalId],
+  );
+  const toOrder = format.list([...new Set(hardToFind.map((row) => row.shopName[lang]))]);
+  const lost = costs
+    .filter((cost) => cost.losesDefining)
+    .flatMap(({ substitute }) => originalName(recipe, substitute.originalId, lang) ?? []);
+  const hasSubstitutes = recipe.ingredients.some((row) => row.substitutes.length > 0);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('score')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={score}
+        >
+          <ScoreRing score={score} size="large" />
+        </View>
+        <View style={styles.verdict}>
+          <Text variant="eyebrow" color="muted">
+            {t('score')}
+          </Text>
+          <Text variant="heading" level={2}>
+            {t(`verdict.${verdict}`)}
+          </Text>
+          {costs.length === 0 && hasSubstitutes && (
+            <Text variant="small" color="muted">
+              {t('scoreHint')}
+            </Text>
+          )}
+          {costs.map(({ substitute, cost }) => (
+            <View key={substitute.originalId} style={styles.cost}>
+              <Text variant="small" color="muted" style={styles.fill}>
+                {`${sentenceCase(originalName(recipe, substitute.originalId, lang) ?? '')} → ${substituteName(substitute, lang)}`}
+              </Text>
+              <Text variant="small" strong tabular>
+                {cost === 0 ? '±0' : `−${cost}`}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </View>
+      {lost.length > 0 && (
+        <View style={styles.warning}>
+          <Notice tone="warning" message={t('losesDefining', { names: format.list(lost) })} />
+        </View>
+      )}
+      {canShopCloser ? (
+        <Row
+          icon={Store}
+          color="tomato"
+          title={t('supermarket')}
+          detail={t('supermarketScore', { score: scoreRecipe(recipe, supermarket.swaps).score })}
+          trailing={null}
+          onPress={() => onSwaps(supermarket.swaps)}
+          style={styles.action}
+        />
+      ) : (
+        <View style={[styles.action, styles.shopping]}>
+          <Icon glyph={Store} color={toOrder ? 'saffron' : 'basil'} />
+          <Text variant="small" style={styles.fill}>
+            {toOrder ? t('toOrder', { names: toOrder }) : t('allFromSupermarket')}
+          </Text>
+        </View>
+      )}
+      {costs.length > 0 && (
+        <Row
+          icon={RotateCcw}
+          color="tomato"
+          title={t('reset')}
+          trailing={null}
+          onPress={() => onSwaps({})}
+          style={styles.action}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { gap: 0, paddingBottom: 0 },
+  fill: { flex: 1 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingBottom: space.lg,
+  },
+  verdict: { flexGrow: 1, flexBasis: 160, gap: 2 },
+  cost: { flexDirection: 'row', gap: space.sm },
+  warning: { paddingBottom: space.lg },
+  action: { borderBottomWidth: 0, borderTopWidth: 1, borderTopColor: colors.rule },
+  shopping: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 14 },
+}));

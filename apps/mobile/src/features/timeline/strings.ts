@@ -1,0 +1,38 @@
+import { defineStrings } from '../../i18n/strings.ts';
+
+export const strings = defineStrings('timeline', {
+  en: {
+    timeline: 'Timeline',
+    past: 'Past timelines',
+    none: 'The timelines that you generate are kept here.',
+    tips: 'Tips',
+    now: 'Now',
+    serve: 'To the table',
+    parallel: 'Parallel',
+    handsOn: 'hands-on for {{duration}}',
+    'keep.fridge': 'Then keep it in the fridge.',
+    'keep.room': 'Then keep it covered at room temperature.',
+    done: 'Done: {{label}}',
+    startsAt: 'Start {{day}} {{time}}',
+    delete: 'Delete timeline',
+    deleteDetail: 'The use that it cost is not refunded.',
+    signIn: 'Sign in to see this timeline',
+  },
+  ja: {
+    timeline: '段取り',
+    past: 'これまでの段取り',
+    none: '作った段取りはここに残ります。',
+    tips: '段取りのコツ',
+    now: '現在',
+    serve: '食卓へ',
+    parallel: '並行',
+    handsOn: '作業は最初の{{duration}}',
+    'keep.fridge': '終わったら冷蔵庫へ。',
+    'keep.room': '終わったら覆いをして室温に置く。',
+    done: '完了：{{label}}',
+    startsAt: '{{day}} {{time}}開始',
+    delete: '段取りを削除',
+    deleteDetail: '使った回数は戻りません。',
+    signIn: 'この段取りを見るにはログインしてください',
+  },
+});

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { japanese, readyForOffline, screenshot } from './support/app.ts';
+import { expect, test } from './support/test.ts';
+
+test.use(japanese);
+
+test('a first dinner in Japanese, from search to a timeline that works offline', async ({
+  page,
+  context,
+}) => {
+  const button = (name) => page.getByRole('button', { name });
+  const tab = (name) => page.getByRole('tab', { name }).click();
+  await page.goto('/');
+  await expect(page.getByText('カポナータ').first()).toBeVisible();
+  await screenshot(page, 'ja-discover');
+  await tab('検索');
+  await page.getByLabel('レシピを検索').fill('かるぼなーら');
+  await button(/^カルボナーラ/)
+    .or(page.getByRole('link', { name: /^カルボナーラ/ }))
+    .last()
+    .click();
+  await button('グアンチャーレの代用品を選ぶ').click();
+  await screenshot(page, 'ja-swap');
+  await page.getByRole('radio', { name: /ブロックベーコン/ }).click();
+  await expect(page.getByRole('progressbar', { name: '本場度' })).toHaveText('82');
+  for (let taps = 0; taps < 2; taps++) await button('人数を増やす').click();
+  await screenshot(page, 'ja-recipe');
+  await button('買い物リストに追加').click();
+  await button('新しいリストに追加').click();
+  await button(/^見る$/).click();
+  await page.getByRole('checkbox', { name: 'スパゲッティ 480g' }).click();
+  await expect(page.getByRole('checkbox', { name: /^ブロックベーコン/ })).toBeVisible();
+  await screenshot(page, 'ja-list');
+
+  await page.goto('/account');
+  await page.getByLabel('メールアドレス').fill(`${randomUUID()}@example.com`);
+  await page.getByLabel('パスワード').fill('al dente, per favore');
+  await screenshot(page, 'ja-account');
+  await button('新規登録').click();
+  await expect(page.getByRole('group', { name: '今月の残り' })).toContainText('3回');
+  await tab('買い物');
+  await expect(button(/^カルボナーラ/)).toBeVisible();
+
+  await tab('段取り');
+  for (const [course, dish] of [
+    [/^前菜/, /ブルスケッタ/],
+    [/^パスタ/, /カルボナーラ/],
+    [/^メイン/, /サルティンボッカ/],
+    [/^ドルチェ/, /ティラミス/],
+  ]) {
+    await button(course).click();
+    await page.getByRole('dialog').getByRole('button', { name: dish }).click();
+  }
+  await screenshot(page, 'ja-coaching');
+  for (let taps = 0; taps < 2; taps++) await button('人数を増やす').click();
+  await button('段取りを作る').click();
+  await expect(page).toHaveURL(/timelines/);
+  await expect(page.getByRole('checkbox', { name: /^完了.*ベーコン/ }).first()).toBeVisible();
+  await screenshot(page, 'ja-timeline-top');
+  await page.getByText('食卓へ', { exact: true }).scrollIntoViewIfNeeded();
+  await screenshot(page, 'ja-timeline');
+
+  await page.goto('/coaching');
+  await expect(page.getByRole('group', { name: '今月の残り' })).toContainText('2回');
+  await readyForOffline(page);
+  await context.setOffline(true);
+  await button(/6人分.*ティラミス/).click();
+  const first = page.getByRole('checkbox', { name: /^完了/ }).first();
+  await first.click();
+  await page.reload();
+  await expect(first).toBeChecked();
+  const sent = page.waitForResponse((response) => response.request().method() === 'PUT');
+  await context.setOffline(false);
+  expect((await sent).status()).toBe(204);
+});

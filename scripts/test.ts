@@ -1,0 +1,22 @@
+import { step } from './step.ts';
+import { installTestTools } from './test-tools.ts';
+import { buildWebIfChanged } from './web-build.ts';
+
+installTestTools();
+step('Format', ['prettier', '--check', '--log-level', 'warn', '.']);
+step('Lint', ['eslint', '--max-warnings', '0', '.']);
+step('Types: server, packages and scripts', ['tsc', '-p', '.']);
+step('Types: app', ['tsc', '-p', 'apps/mobile']);
+step('Boundaries', ['depcruise', 'packages', 'apps/server/src', 'apps/mobile/src']);
+step('Catalogue', ['node', 'apps/server/src/cli/main.ts', 'import', '--check']);
+step('Rules, planner and server', ['vitest', 'run']);
+step('Components, under the iOS and Android presets', ['jest'], 'apps/mobile');
+buildWebIfChanged();
+step('The built app in a browser', ['playwright', 'test', '-c', 'e2e']);
+const platforms = ['--platform', 'ios', '--platform', 'android'];
+step(
+  'iOS and Android bundles',
+  ['expo', 'export', ...platforms, '--no-bytecode', '--output-dir', 'build'],
+  'apps/mobile',
+);
+console.log('All checks passed.');
