@@ -136,6 +136,6 @@ test('8: on one burner, no burner tasks overlap and every dish ends within ten m
   await expect(page.getByRole('checkbox', { name: /^Done/ })).toHaveCount(tasks.length);
   await expectAccessible(page);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.getByText('To the table').scrollIntoViewIfNeeded();
+  await page.getByText('To the table', { exact: true }).scrollIntoViewIfNeeded();
   await screenshot(page, 'en-timeline-dark');
 });

@@ -15,8 +15,7 @@ test('a first dinner in Japanese, from search to a timeline that works offline',
   await screenshot(page, 'ja-discover');
   await tab('検索');
   await page.getByLabel('レシピを検索').fill('かるぼなーら');
-  await button(/^カルボナーラ/)
-    .or(page.getByRole('link', { name: /^カルボナーラ/ }))
+  await button(/ラツィオ\s*カルボナーラ/)
     .last()
     .click();
   await button('グアンチャーレの代用品を選ぶ').click();

@@ -1,5 +1,5 @@
 id: olive-oil
-name: { en: "extra-virgin olive oil", ja: "エクストラバージンオリーブオイル" }
-aliases: ["オリーブ油"]
+name: { en: "extra-virgin olive oil", ja: "EXVオリーブオイル" }
+aliases: ["エクストラバージンオリーブオイル", "オリーブ油"]
 category: seasonings
 staple: true

@@ -50,7 +50,7 @@
       [role='heading']:lang(ja) {
         word-break: auto-phrase;
       }
-      :focus-visible {
+      :focus-visible:not(input) {
         outline: 2px solid light-dark(#2f5d8a, #8fb8e0);
         outline-offset: -2px;
       }

@@ -20,7 +20,7 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Stays in view below the content and above the keyboard: the place for the main action. */
   footer?: ReactNode;
-  /** False for content that scrolls by itself, such as a FlashList; it then sets its own gutter. */
+  /** False for content that scrolls by itself, such as a FlatList; it then sets its own gutter. */
   scroll?: boolean;
   scrollProps?: ComponentProps<typeof ScrollView>;
   children: ReactNode;

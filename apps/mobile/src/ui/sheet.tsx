@@ -67,6 +67,8 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
+        {/* Takes the first focus on the web. A control that is still sliding in would scroll the sheet out of place. */}
+        <View tabIndex={-1} />
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}

@@ -1,8 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Course, RecipeCard } from '@tavola/domain/catalogue';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import { common } from '../../i18n/common.ts';
 import { useFormat } from '../../i18n/format.ts';
 import { useStrings } from '../../i18n/strings.ts';
@@ -34,7 +33,7 @@ export function DiscoverScreen(): ReactNode {
     () => discoverLines(cards, course ? [course] : MENU_ORDER, columns),
     [cards, course, columns],
   );
-  const list = useRef<FlashListRef<DiscoverLine>>(null);
+  const list = useRef<FlatList<DiscoverLine>>(null);
   useScrollToTop(list);
 
   const header = (
@@ -68,11 +67,10 @@ export function DiscoverScreen(): ReactNode {
 
   return (
     <Screen title={tCommon('discover')} hideTitle scroll={false}>
-      <FlashList
+      <FlatList
         ref={list}
         data={lines}
         keyExtractor={(line) => line.key}
-        getItemType={(line) => line.kind}
         renderItem={({ item }) =>
           item.kind === 'chapter' ? (
             <Chapter course={item.course} count={item.count} />
@@ -80,7 +78,6 @@ export function DiscoverScreen(): ReactNode {
             <Tiles cards={item.cards} columns={columns} />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyCatalogue />}
       />

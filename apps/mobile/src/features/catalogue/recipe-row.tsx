@@ -25,7 +25,6 @@ export function RecipeRow({ card, onPress, detail, trailing }: RecipeRowProps): 
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={format.list([card.title, origin, facts])}
         onPress={onPress}
         style={styles.button}
       >

@@ -15,7 +15,6 @@ export function RecipeTile({ card }: { card: RecipeCard }): ReactNode {
   const effort = format.facts(format.duration(card.totalMinutes), format.difficulty(card.difficulty));
   return (
     <Touchable
-      aria-label={format.list([card.shortTitle, origin, effort])}
       onPress={() => navigation.navigate('Recipe', { recipeId: card.id })}
       style={styles.tile}
     >

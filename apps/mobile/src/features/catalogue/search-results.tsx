@@ -1,8 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { RecipeCard } from '@tavola/domain/catalogue';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useStrings } from '../../i18n/strings.ts';
 import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -20,7 +19,7 @@ interface SearchResultsProps {
 
 export function SearchResults({ results, onPick, onClear, gutter = 0 }: SearchResultsProps): ReactNode {
   const t = useStrings(strings);
-  const list = useRef<FlashListRef<RecipeCard>>(null);
+  const list = useRef<FlatList<RecipeCard>>(null);
   const [count, bestId] = [results?.length ?? 0, results?.[0]?.id];
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [count, bestId]);
   const noMatch = (
@@ -32,12 +31,11 @@ export function SearchResults({ results, onPick, onClear, gutter = 0 }: SearchRe
     />
   );
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={results}
       keyExtractor={(card) => card.id}
       renderItem={({ item }) => <RecipeRow card={item} onPress={() => onPick(item)} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: space.lg }}
