@@ -29,3 +29,8 @@ jest.mock('../platform/secrets', () => ({ secrets: mockDisk() }));
 beforeEach(() => {
   globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
 });
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

@@ -1,0 +1,124 @@
+id: ossobuco
+title: { en: "Ossobuco alla Milanese", ja: "オッソブーコ" }
+shortTitle: { en: "Ossobuco", ja: "オッソブーコ" }
+tagline: { en: "Veal shank braised in butter and wine, finished with gremolada", ja: "仔牛の骨付きすね肉を煮込み、グレモラーダで香りを立てる" }
+aliases: ["osso buco", "braised veal shank", "オッソブッコ", "こうしのすねにく"]
+course: main
+region: Lombardia
+baseServings: 4
+difficulty: 2
+keepsMin: 15
+intro:
+  en: "The name means 'bone with a hole', and the marrow in that hole is the prize. Milan braises it pale, with hardly any tomato, and wakes it at the last moment with lemon zest, parsley, garlic and an anchovy."
+  ja: "名前は「穴のあいた骨」。その穴に詰まった骨髄がいちばんのごちそうです。ミラノではトマトをほとんど使わず淡い色に煮込み、最後にレモンの皮、パセリ、にんにく、アンチョビのグレモラーダで香りを立てます。"
+tradition: { en: "After the version that the city of Milan recognised in 2007, with water in place of broth, since the bones make their own.", ja: "ミラノ市が2007年に認定したレシピにならいました。骨からだしが出るため、ブロードの代わりに水を使います。" }
+portion: { en: "One 300 g slice each. With risotto alla milanese it is a whole meal.", ja: "1人1枚（300g）。ミラノ風リゾットを添えれば、それだけで一食です。" }
+storage: { en: "Braise it up to a day ahead, and add the gremolada only to serve. Thaw frozen shank in the fridge a day before you begin.", ja: "煮込みは前日にできます。グレモラーダは出す直前に。冷凍の肉は、作り始める前日から冷蔵庫で解凍します。" }
+tools:
+  - key: pot
+    sizes:
+      - { upTo: 4, name: { en: "28 cm shallow casserole", ja: "28cmの浅い厚手鍋" } }
+      - { upTo: 10, name: { en: "30 cm deep casserole", ja: "30cmの深い厚手鍋" } }
+      - { upTo: 20, name: { en: "36 cm deep casserole", ja: "36cmの深い厚手鍋" } }
+ingredients:
+  - { ingredientId: veal-shank, quantity: 1200, unit: g, weight: 48, defining: true, note: { en: "4 cm thick, thawed", ja: "厚さ4cm、解凍したもの" } }
+  - { ingredientId: salt, quantity: 7, unit: g, weight: 0 }
+  - { ingredientId: soft-flour, quantity: 25, unit: g, weight: 2 }
+  - { ingredientId: butter, quantity: 50, unit: g, weight: 10 }
+  - { ingredientId: onion, quantity: 120, unit: g, weight: 5 }
+  - { ingredientId: white-wine, quantity: 150, unit: ml, weight: 6 }
+  - { ingredientId: tomato-paste, quantity: 10, unit: g, weight: 1 }
+  - { ingredientId: water, quantity: 300, unit: ml, weight: 0 }
+  - { ingredientId: lemon, group: { en: "Gremolada", ja: "グレモラーダ" }, quantity: 1, unit: piece, weight: 14, defining: true }
+  - { ingredientId: parsley, quantity: 10, unit: g, weight: 7 }
+  - { ingredientId: garlic, quantity: 1, unit: piece, weight: 4 }
+  - { ingredientId: anchovy, quantity: 4, unit: g, weight: 3 }
+steps:
+  - key: prep
+    label: { en: "Prepare the onion and meat", ja: "玉ねぎと肉の下ごしらえ" }
+    text: { en: "Chop the {onion} finely. Snip the membrane around the {veal-shank} in three places, season with the {salt} and dust with the {soft-flour}. Wash the board, knife and hands.", ja: "{onion}をみじん切りにする。{veal-shank}は周囲の膜に3か所切り目を入れ、{salt}をふって{soft-flour}を薄くまぶす。まな板、包丁、手を洗う。" }
+    why: { en: "Uncut, the membrane shrinks and curls the meat away from the pan.", ja: "膜を切らないと縮んで肉が反り、焼き色がつきません。" }
+    durationMin: 12
+    growth: { by: batch, servingsPerBatch: 8 }
+    perishable: true
+    after: []
+  - key: brown
+    label: { en: "Brown in butter", ja: "バターで焼く" }
+    text: { en: "Melt the {butter} in the {@pot} over a medium flame. Brown the meat for 4 minutes a side and lift it out. Soften the {onion:name} in the same butter over a low flame.", ja: "{@pot}に{butter}を中火で溶かし、肉を片面4分ずつ焼いて取り出す。弱火にし、同じバターで{onion:name}をしんなり炒める。" }
+    cue: { en: "The meat is gold, and the butter no darker than a hazelnut.", ja: "肉はきつね色、バターは薄い茶色まで。" }
+    rescue: { en: "If the butter blackens, wipe the pot and take fresh for the onion.", ja: "バターが黒くなったら、鍋をふいて新しいバターで玉ねぎを炒めます。" }
+    durationMin: 14
+    growth: { by: batch, servingsPerBatch: 4 }
+    equipment: burner
+    vessel: braise
+    after: [{ step: prep, maxWaitMin: 15 }]
+  - key: first
+    label: { en: "Add the wine and braise", ja: "ワインを加えて煮込む" }
+    text: { en: "Return the meat and boil away half of the {white-wine}. Add the {tomato-paste} and {water}, cover, and simmer over the lowest flame.", ja: "肉を戻して{white-wine}を注ぎ、半量まで煮詰める。{tomato-paste}と{water}を加え、ふたをしてごく弱火で煮る。" }
+    durationMin: 50
+    handsMin: 5
+    timerMinutes: 45
+    equipment: burner
+    vessel: braise
+    after: [{ step: brown, maxWaitMin: 2 }]
+  - key: second
+    label: { en: "Turn and braise on", ja: "裏返して煮続ける" }
+    text: { en: "Turn each slice with a spatula under the bone, so that the marrow stays in. Check that the flame is still lit, and cover again.", ja: "骨髄が落ちないよう、骨の下にへらを入れて裏返す。火が消えていないか確かめ、ふたを戻す。" }
+    durationMin: 45
+    handsMin: 2
+    timerMinutes: 43
+    equipment: burner
+    vessel: braise
+    after: [{ step: first, maxWaitMin: 10 }]
+  - key: test
+    label: { en: "Test the meat", ja: "煮え具合をみる" }
+    text: { en: "Test the meat, taste for salt and turn off the heat. If it will wait over an hour, cool the pot in cold water and refrigerate it.", ja: "肉に串を刺し、塩加減をみて火を止める。1時間以上おくなら、鍋ごと冷水で冷まして冷蔵する。" }
+    cue: { en: "A skewer slides in with no resistance, but the meat holds its shape.", ja: "串がすっと通り、形はまだ保っている。" }
+    durationMin: 2
+    equipment: burner
+    vessel: braise
+    after: [{ step: second, maxWaitMin: 10 }]
+  - key: gremolada
+    label: { en: "Chop the gremolada", ja: "グレモラーダを刻む" }
+    text: { en: "Pare the yellow zest of the {lemon} and chop it very finely with the {parsley}, {garlic} and {anchovy}. Cover it.", ja: "{lemon}の黄色い皮だけをそぎ、{parsley}、{garlic}、{anchovy}と一緒にごく細かく刻む。ラップをかけておく。" }
+    durationMin: 5
+    after: []
+  - key: reheat
+    label: { en: "Reheat the braise", ja: "温め直す" }
+    text: { en: "Add a splash of water, cover, and bring it to a simmer over a low flame, until hot to the bone.", ja: "水を少し足してふたをし、弱火で芯まで熱くなるよう温める。" }
+    durationMin: 14
+    handsMin: 1
+    growth: { by: batch, servingsPerBatch: 8, part: wait }
+    equipment: burner
+    vessel: reheating
+    after: [{ step: test, maxWaitMin: 1440, keep: fridge }]
+  - key: finish
+    label: { en: "Add the gremolada", ja: "グレモラーダを加える" }
+    text: { en: "Scatter on the gremolada, baste for a minute, cover and turn off the heat.", ja: "グレモラーダを散らし、煮汁を1分かけてから、ふたをして火を止める。" }
+    why: { en: "It should be warmed, not cooked: the lemon's scent is gone after a few minutes' boiling.", ja: "温めるだけにします。数分煮るとレモンの香りが飛びます。" }
+    durationMin: 2
+    equipment: burner
+    vessel: reheating
+    after: [{ step: reheat, maxWaitMin: 12 }, { step: gremolada, maxWaitMin: 120 }]
+  - key: serve
+    label: { en: "Serve", ja: "盛りつける" }
+    text: { en: "Lift the meat on to warm plates and spoon the sauce over. Lay a small spoon for any marrow.", ja: "温めた皿に肉をそっと移し、ソースをかける。骨髄があれば小さなスプーンを添える。" }
+    durationMin: 2
+    after: [{ step: finish, maxWaitMin: 12 }]
+substitutes:
+  - originalId: veal-shank
+    substituteIngredientId: beef-shin
+    fidelity: 0.4
+    quantityFactor: 0.7
+    note: { en: "cut across into 4 cm slices", ja: "厚さ4cmの輪切り" }
+    flavourNote: { en: "Darker and beefier, and there is no marrow.", ja: "色も味も濃い牛の煮込みになり、骨髄は味わえません。" }
+    textureNote: { en: "As gelatinous, but in coarser strands.", ja: "ゼラチン質は十分ですが、繊維は粗めです。" }
+    processNote: { en: "It needs about an hour longer.", ja: "1時間ほど長く煮ます。" }
+    steps:
+      - step: first
+        durationMin: 75
+        timerMinutes: 70
+      - step: second
+        durationMin: 75
+        timerMinutes: 73
+        text: { en: "Turn the slices and add hot water to half their height. Check that the flame is still lit, since many hobs switch themselves off, and cover again.", ja: "肉を裏返し、高さの半分まで湯を足す。コンロは自動消火することがあるので火を確かめ、ふたを戻す。" }
