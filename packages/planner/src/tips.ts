@@ -5,14 +5,17 @@ import { TIP_TEXTS, type Named } from './tip-texts.ts';
 
 const named = ({ dish, label }: Job): Named => ({ dish: dish.shortTitle, label });
 
-/** The run of hands-on steps, with no break in it, that has the most hand-overs with no time to spare. */
+const STRETCH_MIN = 30;
+
+/** The unbroken run of hands-on steps, half an hour at most, that has the most hand-overs with no time to spare. */
 function tightestRun(work: Work, plan: Plan, handsOn: Job[]): Job[] {
   const runs: Job[][] = [];
   let freeAt = -Infinity;
   for (const job of handsOn) {
-    if (startOf(plan, job) - freeAt >= SPARE_MIN) runs.push([]);
-    runs.at(-1)?.push(job);
-    freeAt = Math.max(freeAt, handsOf(plan, job).end);
+    const { start, end } = handsOf(plan, job);
+    const before = start - freeAt >= SPARE_MIN ? [] : (runs.at(-1) ?? []);
+    runs.push([...before.filter((earlier) => end - startOf(plan, earlier) <= STRETCH_MIN), job]);
+    freeAt = Math.max(freeAt, end);
   }
   const pressure = (run: Job[]): number =>
     run.filter((job) => job.serves || work.links.some(({ to, maxWaitMin }) => to === job && maxWaitMin <= 2))

@@ -1,0 +1,127 @@
+id: brasato-al-barolo
+title: { en: "Brasato al Barolo", ja: "牛肉のバローロ煮込み" }
+shortTitle: { en: "Brasato al Barolo", ja: "牛肉のバローロ煮込み" }
+tagline: { en: "One piece of beef, steeped and braised in a bottle of Barolo", ja: "かたまりの牛肉を、バローロ1本に漬けてから煮込む" }
+aliases: ["beef braised in red wine", "ブラザート", "ぎゅうにく", "赤ワイン煮込み"]
+course: main
+region: Piemonte
+baseServings: 4
+difficulty: 2
+keepsMin: 12
+intro:
+  en: "The feast-day braise of the Langhe. The beef stays whole and is sliced to serve, and nothing thickens the sauce but the vegetables that it was cooked with. Begin the day before."
+  ja: "ランゲ地方の祝いの日の料理です。肉はかたまりのまま煮て、食べるときに切り分けます。ソースのとろみは、一緒に煮た野菜だけでつけます。前日から始めてください。"
+tradition: { en: "The marinated version. Many cooks add cloves or juniper; some now skip the marinade.", ja: "漬け込んでから煮る作り方です。クローブやジュニパーを加える人も、漬け込みを省く人もいます。" }
+portion: { en: "Two thick slices each.", ja: "1人あたり厚切り2枚です。" }
+storage: { en: "It keeps for two days in its sauce in the fridge, and slices best cold.", ja: "ソースごと冷蔵で2日。冷えているほうがきれいに切れます。" }
+tools:
+  - key: pot
+    sizes:
+      - { upTo: 6, name: { en: "22 cm casserole", ja: "22cmの厚手の鍋" } }
+      - { upTo: 12, name: { en: "28 cm casserole", ja: "28cmの厚手の鍋" } }
+      - { upTo: 20, name: { en: "34 cm casserole", ja: "34cmの厚手の鍋" } }
+  - name: { en: "kitchen string, and a food mill or blender", ja: "たこ糸と、裏ごし器またはブレンダー" }
+ingredients:
+  - { ingredientId: beef-chuck, quantity: 800, unit: g, weight: 38, defining: true, note: { en: "in pieces of up to 1 kg", ja: "1本1kgまでのかたまり" } }
+  - { ingredientId: barolo, quantity: 750, unit: ml, weight: 42, defining: true }
+  - { ingredientId: onion, quantity: 150, unit: g, weight: 4 }
+  - { ingredientId: carrot, quantity: 120, unit: g, weight: 4 }
+  - { ingredientId: celery, quantity: 80, unit: g, weight: 3 }
+  - { ingredientId: rosemary, quantity: 1, unit: piece, weight: 2 }
+  - { ingredientId: bay-leaf, quantity: 2, unit: piece, weight: 2 }
+  - { ingredientId: butter, quantity: 35, unit: g, weight: 5 }
+  - { ingredientId: salt, quantity: 8, unit: g, weight: 0 }
+steps:
+  - key: steep
+    label: { en: "Steep the beef in wine", ja: "肉をワインに漬ける" }
+    text: { en: "Dice the {onion}, {carrot} and {celery}. Tie the {beef-chuck} and seal it in a bag with them, the {rosemary}, {bay-leaf} and {barolo}. Refrigerate in a bowl, and wash up.", ja: "{onion}、{carrot}、{celery}を角切りにする。{beef-chuck}をたこ糸で縛り、野菜、{rosemary}、{bay-leaf}、{barolo}と一緒に袋に入れる。ボウルにのせて冷蔵し、道具と手を洗う。" }
+    durationMin: 615
+    handsMin: 15
+    growth: { by: batch, servingsPerBatch: 8, part: hands }
+    perishable: true
+    after: []
+  - key: brown
+    label: { en: "Dry and brown the beef", ja: "水けをふいて焼く" }
+    text: { en: "Strain, keeping the wine. Dry the meat well, rub in the {salt}, and brown it all over in the {butter} in the {@pot}, over a medium flame. Add the vegetables for the last 5 minutes.", ja: "ざるに上げ、ワインは取っておく。肉の水けをよくふいて{salt}をすり込み、{@pot}に{butter}を中火で溶かして全面を焼く。最後の5分で野菜を加えて炒める。" }
+    why: { en: "Wet meat steams, and the sauce then tastes only of wine.", ja: "水けが残ると焼き色がつかず、ワインの味しかしないソースになります。" }
+    durationMin: 17
+    growth: { by: batch, servingsPerBatch: 8 }
+    equipment: burner
+    vessel: braise
+    after: [{ step: steep, maxWaitMin: 840, keep: fridge }]
+  - key: first
+    label: { en: "Add the wine and braise", ja: "ワインを注いで煮込む" }
+    text: { en: "Pour in the wine, boil for 3 minutes and skim. Cover and simmer over the lowest flame.", ja: "ワインを注いで3分沸かし、あくを取る。ふたをしてごく弱火で煮る。" }
+    durationMin: 60
+    handsMin: 8
+    timerMinutes: 52
+    equipment: burner
+    vessel: braise
+    after: [{ step: brown, maxWaitMin: 2 }]
+  - key: second
+    label: { en: "Turn the beef", ja: "肉を返す" }
+    text: { en: "Turn the meat and cover it again. Check the flame, since many hobs switch themselves off.", ja: "肉を返してふたを戻す。コンロは自動消火することがあるので、火を確かめる。" }
+    durationMin: 60
+    handsMin: 1
+    timerMinutes: 59
+    equipment: burner
+    vessel: braise
+    after: [{ step: first, maxWaitMin: 15 }]
+  - key: third
+    label: { en: "Turn once more", ja: "もう一度返す" }
+    text: { en: "Turn it and check the flame once more. Add hot water if the wine is below a third of the meat.", ja: "もう一度返して火を確かめる。煮汁が肉の1/3より低ければ湯を足す。" }
+    durationMin: 50
+    handsMin: 1
+    timerMinutes: 49
+    equipment: burner
+    vessel: braise
+    after: [{ step: second, maxWaitMin: 15 }]
+  - key: sauce
+    label: { en: "Purée the sauce", ja: "ソースを裏ごす" }
+    text: { en: "Lift out the meat and discard the herbs. Purée the vegetables with the wine, boil until it coats a spoon, taste, and turn off the heat.", ja: "肉を取り出して香草を除く。野菜を煮汁ごと裏ごしし、スプーンにからむまで煮詰める。味をみて火を止める。" }
+    cue: { en: "A skewer passes through the meat without catching.", ja: "肉に串が抵抗なく通る。" }
+    rescue: { en: "If the sauce is harsh, whisk in a knob of cold butter.", ja: "渋みが立つときは、冷たいバターをひとかけ溶かし込みます。" }
+    durationMin: 10
+    equipment: burner
+    vessel: braise
+    after: [{ step: third, maxWaitMin: 15 }]
+  - key: cool
+    label: { en: "Let the meat firm up", ja: "肉を落ち着かせる" }
+    text: { en: "Return the meat, stand the pot in cold water, and then refrigerate it. Hot, the meat would shred under the knife.", ja: "肉を戻して鍋ごと冷水で冷まし、冷蔵する。熱いまま切ると崩れる。" }
+    durationMin: 40
+    handsMin: 2
+    after: [{ step: sauce, maxWaitMin: 20 }]
+  - key: reheat
+    label: { en: "Slice and warm in the sauce", ja: "切ってソースで温める" }
+    text: { en: "Remove the string, cut slices 1.5 cm thick, and warm them in the sauce, covered, over a low flame.", ja: "糸を外して1.5cm厚さに切り、ソースに戻す。ふたをして弱火で温める。" }
+    durationMin: 14
+    handsMin: 4
+    growth: { by: batch, servingsPerBatch: 8 }
+    equipment: burner
+    vessel: reheating
+    after: [{ step: cool, maxWaitMin: 1440, keep: fridge }]
+  - key: off
+    label: { en: "Baste and turn off", ja: "ソースをかけて火を止める" }
+    text: { en: "When it bubbles throughout, baste, cover and turn off the heat.", ja: "全体がふつふつしたらソースを回しかけ、ふたをして火を止める。" }
+    durationMin: 1
+    equipment: burner
+    vessel: reheating
+    after: [{ step: reheat, maxWaitMin: 10 }]
+  - key: serve
+    label: { en: "Serve", ja: "盛りつける" }
+    text: { en: "Overlap the slices on warm plates and coat them with the sauce.", ja: "温めた皿に肉をずらして重ね、ソースで覆う。" }
+    durationMin: 2
+    after: [{ step: off, maxWaitMin: 15 }]
+substitutes:
+  - originalId: barolo
+    substituteIngredientId: langhe-nebbiolo
+    fidelity: 0.9
+    flavourNote: { en: "The same grape; after three hours, few could tell.", ja: "同じぶどうです。3時間煮れば、違いはわずかです。" }
+    textureNote: { en: "A slightly lighter sauce.", ja: "ソースがやや軽くなります。" }
+    processNote: { en: "Reduce it a minute longer.", ja: "1分ほど長く煮詰めます。" }
+  - originalId: barolo
+    substituteIngredientId: red-wine
+    fidelity: 0.55
+    flavourNote: { en: "Jammier, without Nebbiolo's acid and scent of roses.", ja: "果実の甘みが前に出て、ネッビオーロの酸と花の香りはありません。" }
+    textureNote: { en: "A darker, heavier sauce.", ja: "ソースの色が濃く、重くなります。" }
+    processNote: { en: "Choose a dry, full wine with little oak; never a sweetened one.", ja: "樽香の弱い辛口のフルボディを。甘口は使えません。" }

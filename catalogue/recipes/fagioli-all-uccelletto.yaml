@@ -1,0 +1,110 @@
+id: fagioli-all-uccelletto
+title: { en: "Fagioli all'Uccelletto", ja: "白いんげん豆のトマト煮" }
+tagline: { en: "White beans stewed with sage, garlic and a little tomato", ja: "セージとにんにくが香る、トスカーナの豆の付け合わせ" }
+aliases: ["Tuscan beans", "しろいんげんまめ", "ファジョーリ", "ウッチェレット"]
+course: side
+region: Toscana
+baseServings: 4
+difficulty: 1
+keepsMin: 20
+intro:
+  en: "'Like little birds', because sage and garlic are how Tuscans cook small game. The beans are simmered plain first, then fried briefly in scented oil, and only then meet the tomato. They belong beside roast pork or sausages."
+  ja: "名前は「小鳥風」。トスカーナで野鳥を料理するときと同じ、セージとにんにくを使うからです。豆はまず水だけでやわらかく煮て、香りを移したオイルをまとわせてから、トマトと合わせます。ローストポークやサルシッチャによく合います。"
+tradition: { en: "The Florentine method, as Artusi describes it in outline. There is no sugar or onion in it.", ja: "アルトゥージの料理書にも見えるフィレンツェの作り方です。砂糖や玉ねぎは入れません。" }
+portion: { en: "50 g of dried beans each, as a side.", ja: "付け合わせとして、1人あたり乾燥豆50gです。" }
+storage: { en: "The boiled beans keep for two days in the fridge, in their liquor.", ja: "ゆでた豆は、ゆで汁ごと冷蔵で2日もちます。" }
+safety: { en: "Undercooked white beans are toxic. Boil them hard for 10 minutes, and cook until wholly soft.", ja: "加熱不足の白いんげん豆は食中毒の原因になります。10分しっかり沸騰させ、芯までやわらかく煮てください。" }
+tools:
+  - name: { en: "heavy pot, three times the volume of the soaked beans", ja: "厚手の鍋（戻した豆の3倍の容量）" }
+  - name: { en: "26 cm deep frying pan", ja: "26cmの深型フライパン" }
+ingredients:
+  - { ingredientId: cannellini, quantity: 200, unit: g, weight: 40, defining: true }
+  - { ingredientId: water, quantity: 1200, unit: ml, weight: 0 }
+  - { ingredientId: salt, quantity: 5, unit: g, weight: 0 }
+  - { ingredientId: olive-oil, quantity: 45, unit: ml, weight: 12 }
+  - { ingredientId: garlic, quantity: 2, unit: piece, weight: 12 }
+  - { ingredientId: sage, quantity: 8, unit: piece, weight: 23, defining: true }
+  - { ingredientId: tinned-tomato, quantity: 200, unit: g, weight: 10 }
+  - { ingredientId: black-pepper, quantity: 1, unit: g, weight: 3 }
+steps:
+  - key: soak
+    label: { en: "Soak the beans", ja: "豆を水で戻す" }
+    text: { en: "Rinse the {cannellini} and soak them in the fridge in four times their volume of water.", ja: "{cannellini}を洗い、4倍量の水につけて冷蔵庫におく。" }
+    cue: { en: "Doubled in size, with no wrinkles.", ja: "倍の大きさになり、皮のしわが消える。" }
+    durationMin: 600
+    handsMin: 2
+    after: []
+  - key: boil
+    label: { en: "Boil the beans hard", ja: "豆をしっかり沸かす" }
+    text: { en: "Drain, cover with the {water}, bring to the boil uncovered, and boil for 10 minutes.", ja: "水けをきって{water}と鍋に入れ、ふたをせずに沸かし、10分沸騰させる。" }
+    durationMin: 20
+    handsMin: 2
+    growth: { by: batch, servingsPerBatch: 8, part: wait }
+    equipment: burner
+    vessel: pot
+    after: [{ step: soak, maxWaitMin: 840, keep: fridge }]
+  - key: simmer
+    label: { en: "Simmer until soft", ja: "やわらかく煮る" }
+    text: { en: "Skim, add the {salt}, and simmer over the lowest flame with the lid ajar, keeping the beans under water.", ja: "あくを取って{salt}を加え、ふたをずらしてごく弱火で煮る。豆が湯から出ないようにする。" }
+    why: { en: "Beans stop softening once they meet the tomato's acid, so they must be done now.", ja: "トマトの酸に触れると豆はそれ以上やわらかくならないので、ここで煮上げます。" }
+    durationMin: 55
+    handsMin: 2
+    timerMinutes: 53
+    equipment: burner
+    vessel: pot
+    after: [{ step: boil, maxWaitMin: 5 }]
+  - key: test
+    label: { en: "Test the beans", ja: "豆の煮え具合をみる" }
+    text: { en: "Taste five beans, then turn off the heat and leave them in their liquor. Refrigerate them if they will wait over an hour.", ja: "5粒ほど食べてみて火を止め、ゆで汁につけておく。1時間以上おくなら冷蔵する。" }
+    cue: { en: "Every one is creamy to the centre.", ja: "どの豆も芯までなめらかにつぶれる。" }
+    rescue: { en: "If any is chalky, simmer 15 minutes more.", ja: "粉っぽい豆があれば、あと15分煮ます。" }
+    durationMin: 2
+    equipment: burner
+    vessel: pot
+    after: [{ step: simmer, maxWaitMin: 15 }]
+  - key: stew
+    label: { en: "Stew with sage and tomato", ja: "セージとトマトで煮る" }
+    text: { en: "Crush the {garlic} and sizzle it gently with the {sage} in the {olive-oil}. Turn the drained beans in the oil, add the crushed {tinned-tomato} and a ladle of liquor, and simmer uncovered over a low flame.", ja: "つぶした{garlic}と{sage}を{olive-oil}で弱火にかける。香りが立ったら汁けをきった豆をからめ、つぶした{tinned-tomato}と豆の汁をお玉1杯加え、ふたをせず弱火で煮る。" }
+    durationMin: 20
+    handsMin: 5
+    timerMinutes: 15
+    equipment: burner
+    vessel: pan
+    after: [{ step: test, maxWaitMin: 2400, keep: fridge }]
+  - key: season
+    label: { en: "Season and cover", ja: "味をととのえる" }
+    text: { en: "Add the {black-pepper}, taste for salt, cover and turn off the heat.", ja: "{black-pepper}をふって塩加減をみる。ふたをして火を止める。" }
+    cue: { en: "The sauce coats the beans and no longer pools.", ja: "ソースが豆にからみ、底にたまらない。" }
+    durationMin: 1
+    equipment: burner
+    vessel: pan
+    after: [{ step: stew, maxWaitMin: 5 }]
+  - key: serve
+    label: { en: "Serve the beans", ja: "豆を盛る" }
+    text: { en: "Remove the garlic and serve warm; they need not be piping hot.", ja: "にんにくを除いて盛る。熱々でなく、温かいくらいでよい。" }
+    durationMin: 1
+    after: [{ step: season, maxWaitMin: 45 }]
+substitutes:
+  - originalId: cannellini
+    substituteIngredientId: tebo-beans
+    fidelity: 0.88
+    flavourNote: { en: "The same species, a little milder.", ja: "同じいんげん豆で、味はやや淡泊です。" }
+    textureNote: { en: "Smaller, with a floury centre.", ja: "小粒で、ほくほくしています。" }
+    processNote: { en: "New-crop beans may be soft 10 minutes sooner.", ja: "新豆なら10分ほど早く煮えます。" }
+  - originalId: cannellini
+    substituteIngredientId: tinned-white-beans
+    fidelity: 0.6
+    quantityFactor: 2.3
+    note: { en: "drained weight", ja: "固形量" }
+    flavourNote: { en: "Flatter, without the sweet liquor of home-boiled beans.", ja: "ゆで汁の甘みがなく、平板な味になります。" }
+    textureNote: { en: "Softer, and they break when stirred.", ja: "やわらかく、混ぜると崩れます。" }
+    processNote: { en: "No soaking or boiling.", ja: "戻す手間も下ゆでも要りません。" }
+    drops: [water, salt]
+    steps:
+      - { step: soak, drop: true }
+      - { step: boil, drop: true }
+      - { step: simmer, drop: true }
+      - { step: test, drop: true }
+      - step: stew
+        timerMinutes: 15
+        text: { en: "Crush the {garlic} and sizzle it gently with the {sage} in the {olive-oil}. Add the rinsed {cannellini}, the crushed {tinned-tomato} and {100 ml} of water, and simmer uncovered over a low flame, without stirring.", ja: "つぶした{garlic}と{sage}を{olive-oil}で弱火にかける。洗った{cannellini}、つぶした{tinned-tomato}、水{100 ml}を加え、ふたをせず、混ぜずに弱火で煮る。" }
