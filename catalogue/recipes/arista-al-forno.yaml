@@ -1,8 +1,8 @@
 id: arista-al-forno
-title: { en: "Arista al Forno", ja: "アリスタ（トスカーナ風ローストポーク）" }
+title: { en: "Arista al Forno", ja: "アリスタ（ローストポーク）" }
 shortTitle: { en: "Arista", ja: "アリスタ" }
 tagline: { en: "Pork loin roasted on the bone with rosemary and garlic", ja: "ローズマリーとにんにくが香る、骨付きのローストポーク" }
-aliases: ["roast pork", "Tuscan pork loin", "ローストポーク", "ぶたにく"]
+aliases: ["roast pork", "Tuscan pork loin", "トスカーナ風ローストポーク", "ぶたにく"]
 course: main
 region: Toscana
 baseServings: 4

@@ -1,7 +1,8 @@
 id: baccala-mantecato
 title: { en: "Baccalà Mantecato", ja: "バッカラ・マンテカート" }
+shortTitle: { en: "Baccalà Mantecato", ja: "干し鱈のペースト" }
 tagline: { en: "Stockfish whipped with oil to a white cream", ja: "戻した干し鱈を、オイルで白く練り上げる" }
-aliases: ["whipped cod", "干し鱈のペースト", "ほしだら"]
+aliases: ["whipped cod", "ほしだら"]
 course: starter
 region: Veneto
 baseServings: 4

@@ -96,6 +96,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TOUCH_TARGET,
     paddingRight: space.md,
     color: colors.ink,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 }));

@@ -1,0 +1,51 @@
+import { readyForOffline, signUpByApi } from './support/app.ts';
+import { expect, test } from './support/test.ts';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('after one connection, recipes open and search works offline', async ({ page, context }) => {
+  await page.goto('/');
+  await expect(page.getByText('Caponata').first()).toBeVisible();
+  await readyForOffline(page);
+  await context.setOffline(true);
+  await page.goto('/search');
+  await page.getByLabel('Search recipes').fill('zzzzzz');
+  await expect(page.getByText('No recipes match')).toBeVisible();
+  await button(page, 'Clear filters').click();
+  await page.getByLabel('Search recipes').fill('tiramisu');
+  await page.getByRole('button', { name: /Tiramisù/ }).click();
+  await expect(page.getByRole('progressbar', { name: /authenticity/i })).toHaveText('100');
+});
+
+test('a list is made, renamed and deleted', async ({ page }) => {
+  await page.goto('/lists');
+  await button(page, 'New list').click();
+  await page.getByRole('textbox', { name: 'List name' }).fill('Saturday');
+  await button(page, 'Save').click();
+  await button(page, 'Rename list').click();
+  await page.getByRole('textbox', { name: 'List name' }).fill('Sunday');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Sunday' })).toBeVisible();
+  await button(page, 'Delete list').click();
+  await button(page, 'Delete').click();
+  await expect(page).toHaveURL('/lists');
+  await expect(page.getByText('Add ingredients from any recipe')).toBeVisible();
+});
+
+test('a failed sign-in stays on screen, the language switches, and deletion signs out', async ({ page }) => {
+  const { email, password } = await signUpByApi(page);
+  await page.goto('/account');
+  await page.getByText('Sign in', { exact: true }).click();
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password').fill('overcooked');
+  await button(page, 'Sign in').click();
+  await expect(page.getByText('The e-mail address or the password is wrong.')).toBeVisible();
+  await page.getByLabel('Password').fill(password);
+  await button(page, 'Sign in').click();
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Create account')).toBeVisible();
+  expect((await page.request.post('/api/auth/sign-in', { data: { email, password } })).status()).toBe(401);
+  await page.getByText('日本語').click();
+  await expect(page.getByRole('tab', { name: '段取り' })).toBeVisible();
+});
