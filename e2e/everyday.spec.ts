@@ -5,7 +5,9 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('after one connection, recipes open and search works offline', async ({ page, context }) => {
   await page.goto('/');
-  await expect(page.getByText('Caponata').first()).toBeVisible();
+  // The catalogue arrives in pages, so wait for the dish that is searched for below.
+  await page.getByText('Dessert', { exact: true }).click();
+  await expect(page.getByText('Tiramisù').first()).toBeVisible();
   await readyForOffline(page);
   await context.setOffline(true);
   await page.goto('/search');
